@@ -1,0 +1,14 @@
+import { OperatorError } from '../OperatorError.js';
+
+/** An input file that cannot be used. The message names the file and the cause. */
+export class FileError extends OperatorError {
+  name = 'FileError';
+
+  /**
+   * @param {string} filePath
+   * @param {string} cause
+   */
+  constructor(filePath, cause) {
+    super(`${filePath}: ${cause}`);
+  }
+}
