@@ -171,7 +171,19 @@ components:
         kind:
           type: string
           enum:
-            [free, paid, permit, disabled, ev, loading, single_yellow, double_yellow, no_stopping, reserved, unknown]
+            [
+              free,
+              paid,
+              permit,
+              disabled,
+              ev,
+              loading,
+              single_yellow,
+              double_yellow,
+              no_stopping,
+              reserved,
+              unknown,
+            ]
         subtype:
           type: string
           nullable: true
@@ -193,7 +205,8 @@ components:
           type: string
           pattern: '^(([01]\d|2[0-3]):[0-5]\d|24:00)$'
           description: Exclusive. Earlier than `start_time` on an overnight rule. All day is 00:00 to 24:00.
-        price_per_hour_pence: { type: integer, nullable: true, description: The lowest price. Null is unknown. }
+        price_per_hour_pence:
+          { type: integer, nullable: true, description: The lowest price. Null is unknown. }
         price_per_hour_max_pence: { type: integer, nullable: true, description: The highest price. }
         max_stay_min: { type: integer, nullable: true }
         no_return_min: { type: integer, nullable: true }
@@ -271,7 +284,17 @@ components:
     Borough:
       type: object
       required:
-        [id, name, coverage_pct, segments_total, segments_mapped, confidence_counts, updated_at, sources, permit_zones]
+        [
+          id,
+          name,
+          coverage_pct,
+          segments_total,
+          segments_mapped,
+          confidence_counts,
+          updated_at,
+          sources,
+          permit_zones,
+        ]
       properties:
         id: { type: string }
         name: { type: string }
@@ -332,8 +355,8 @@ components:
       additionalProperties: false
       required: [id, install_id, segment_id, issue_type, created_at]
       properties:
-        id: { type: string, format: uuid }
-        install_id: { type: string, format: uuid }
+        id: { type: string, format: uuid, maxLength: 36 }
+        install_id: { type: string, format: uuid, maxLength: 36 }
         segment_id: { type: string, minLength: 1, maxLength: 200 }
         issue_type:
           type: string

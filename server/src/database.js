@@ -44,6 +44,7 @@ export async function runInTransaction(pool, callback) {
   // A lost connection rejects the pending query and also emits this event, which would end the process.
   const ignoreError = () => {};
   client.on('error', ignoreError);
+  let rollbackError;
 
   try {
     await client.query('BEGIN');
@@ -51,10 +52,13 @@ export async function runInTransaction(pool, callback) {
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(ignoreError);
+    await client.query('ROLLBACK').catch((cause) => {
+      rollbackError = cause;
+    });
     throw error;
   } finally {
     client.off('error', ignoreError);
-    client.release();
+    // With an error, the pool destroys the client, whose transaction may still be open.
+    client.release(rollbackError);
   }
 }

@@ -1,8 +1,10 @@
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { runner } from 'node-pg-migrate';
 import { SERVER_DIRECTORY } from './config.js';
 import { OperatorError } from './OperatorError.js';
 
+const MIGRATIONS_DIRECTORY = path.join(SERVER_DIRECTORY, 'migrations');
 const INSUFFICIENT_PRIVILEGE = '42501';
 
 async function enablePostgis(client) {
@@ -31,7 +33,7 @@ export async function applyMigrations(pool) {
     await enablePostgis(client);
     const migrations = await runner({
       dbClient: client,
-      dir: path.join(SERVER_DIRECTORY, 'migrations'),
+      dir: MIGRATIONS_DIRECTORY,
       direction: 'up',
       migrationsTable: 'migrations',
       singleTransaction: true,
@@ -41,4 +43,32 @@ export async function applyMigrations(pool) {
   } finally {
     client.release();
   }
+}
+
+/**
+ * Checks that every migration is applied. It only reads, so it also works on a replica.
+ * @param {import('pg').Pool} pool
+ * @returns {Promise<void>}
+ * @throws {OperatorError} If a migration is pending.
+ */
+export async function assertMigrationsApplied(pool) {
+  const { rows } = await pool.query('SELECT name FROM migrations');
+  const appliedNames = rows.map((row) => row.name);
+  const names = (await readdir(MIGRATIONS_DIRECTORY))
+    .filter((fileName) => fileName.endsWith('.sql'))
+    .map((fileName) => path.basename(fileName, '.sql'));
+
+  const pendingName = names.find((name) => !appliedNames.includes(name));
+  if (pendingName) {
+    throw new OperatorError(describeOutdatedSchema(`migration ${pendingName} is pending`));
+  }
+}
+
+/**
+ * Returns the line that tells the operator to migrate.
+ * @param {string} cause
+ * @returns {string}
+ */
+export function describeOutdatedSchema(cause) {
+  return `The database schema is out of date (${cause}). Run: npm --prefix server run migrate`;
 }

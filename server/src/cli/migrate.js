@@ -7,4 +7,6 @@ async function migrateDatabase() {
   console.log(names.length === 0 ? 'The database schema is up to date.' : `Applied ${names.join(', ')}.`);
 }
 
-await runCommand(new Command('migrate').description('Applies pending migrations to DATABASE_URL.').action(migrateDatabase));
+await runCommand(
+  new Command('migrate').description('Applies pending migrations to DATABASE_URL.').action(migrateDatabase),
+);

@@ -1,5 +1,6 @@
 import { getDatabaseUrl } from '../config.js';
 import { connectDatabase } from '../database.js';
+import { describeOutdatedSchema } from '../migrations.js';
 import { OperatorError } from '../OperatorError.js';
 
 const OUTDATED_SCHEMA_CODES = ['42P01', '42703'];
@@ -9,7 +10,7 @@ function describeError(error) {
     return error.message;
   }
   if (OUTDATED_SCHEMA_CODES.includes(error.code)) {
-    return `The database schema is out of date (${error.message}). Run: npm --prefix server run migrate`;
+    return describeOutdatedSchema(error.message);
   }
   return error.stack;
 }
@@ -32,10 +33,11 @@ export async function runCommand(command) {
  * Runs `callback` with a pool on DATABASE_URL, and closes the pool afterwards.
  * @template T
  * @param {(pool: import('pg').Pool) => Promise<T>} callback
+ * @param {import('pg').PoolConfig} [poolOptions]
  * @returns {Promise<T>}
  */
-export async function runWithDatabase(callback) {
-  const pool = await connectDatabase(getDatabaseUrl());
+export async function runWithDatabase(callback, poolOptions) {
+  const pool = await connectDatabase(getDatabaseUrl(), poolOptions);
   try {
     return await callback(pool);
   } finally {
