@@ -47,3 +47,17 @@ export function parseSrsName(srsName) {
   }
   throw new RangeError(`coordinate system "${srsName}" is not supported; use EPSG:27700 or EPSG:4326`);
 }
+
+/**
+ * Returns every position of a geometry.
+ * @param {import('geojson').Geometry} geometry
+ * @returns {number[][]}
+ */
+export function listPositions(geometry) {
+  if (geometry.type === 'GeometryCollection') {
+    return geometry.geometries.flatMap(listPositions);
+  }
+  const flatten = (coordinates) =>
+    typeof coordinates[0] === 'number' ? [coordinates] : coordinates.flatMap(flatten);
+  return flatten(geometry.coordinates);
+}
