@@ -1,5 +1,13 @@
 // Fuse takes seconds over every name on a phone, and a few milliseconds over this many.
 const MAX_CANDIDATE_COUNT = 150;
+const TIERS = {
+  wholeName: 0,
+  leadingLocality: 1,
+  locality: 2,
+  leadingShortStreet: 3,
+  leadingStreet: 4,
+  street: 5,
+};
 
 /**
  * @typedef {import('./queryTerms').Term} Term
@@ -68,27 +76,31 @@ export function findWholeNames(wordIndex, terms) {
   return Array.from(new Set(entries.filter((entry) => isWholeName(entry, terms))));
 }
 
+function getTier(entry, terms) {
+  const hasNoExtraWord = entry.words.length === terms.length;
+  if (hasNoExtraWord && isWholeName(entry, terms)) {
+    return TIERS.wholeName;
+  }
+  const isLeadingMatch = terms[0].matchingWords.has(entry.words[0]);
+  if (entry.group.type !== 'street') {
+    return isLeadingMatch ? TIERS.leadingLocality : TIERS.locality;
+  }
+  if (isLeadingMatch) {
+    return hasNoExtraWord ? TIERS.leadingShortStreet : TIERS.leadingStreet;
+  }
+  return TIERS.street;
+}
+
 /**
- * Keeps the entries that can rank highest: whole names, then places other than streets, then leading matches.
+ * Keeps the entries that can rank highest, judged by tests that are much cheaper than Fuse.
  * @param {NamedEntry[]} entries
  * @param {Term[]} terms
  * @returns {NamedEntry[]}
  */
 export function selectCandidates(entries, terms) {
-  const wholeNames = [];
-  const leadingMatches = { localities: [], streets: [] };
-  const innerMatches = { localities: [], streets: [] };
+  const entriesByTier = Object.values(TIERS).map(() => []);
   for (const entry of entries) {
-    const matches = terms[0].matchingWords.has(entry.words[0]) ? leadingMatches : innerMatches;
-    if (isWholeName(entry, terms)) {
-      wholeNames.push(entry);
-    } else if (entry.group.type === 'street') {
-      matches.streets.push(entry);
-    } else {
-      matches.localities.push(entry);
-    }
+    entriesByTier[getTier(entry, terms)].push(entry);
   }
-  return wholeNames
-    .concat(leadingMatches.localities, innerMatches.localities, leadingMatches.streets, innerMatches.streets)
-    .slice(0, MAX_CANDIDATE_COUNT);
+  return [].concat(...entriesByTier).slice(0, MAX_CANDIDATE_COUNT);
 }

@@ -13,7 +13,10 @@ const OUTWARD_CODE_LENGTHS = [4, 3, 2];
 /** Returns the full postcode within a longer address, or else all the words, in upper case. */
 function getPostcodeWords(words) {
   const text = words.join(' ').toUpperCase();
-  return (EMBEDDED_POSTCODE_PATTERN.exec(text)?.[0] ?? text).split(' ');
+  // "S E1 7PB" is one postcode with a stray space, not an address in E1.
+  const isPostcodeAlone = POSTCODE_PREFIX_PATTERN.test(text.replace(/ /g, ''));
+  const embeddedMatch = isPostcodeAlone ? null : EMBEDDED_POSTCODE_PATTERN.exec(text);
+  return (embeddedMatch?.[0] ?? text).split(' ');
 }
 
 /** Pads the district number, so that W1A sorts before W2 and W2 before W10. */
