@@ -1,4 +1,5 @@
 import { OperatorError } from '../OperatorError.js';
+import { removeControlCharacters } from './terminalText.js';
 
 /** An input file that cannot be used. The message names the file and the cause. */
 export class FileError extends OperatorError {
@@ -9,6 +10,6 @@ export class FileError extends OperatorError {
    * @param {string} cause
    */
   constructor(filePath, cause) {
-    super(`${filePath}: ${cause}`);
+    super(removeControlCharacters(`${filePath}: ${cause}`));
   }
 }

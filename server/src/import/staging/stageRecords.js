@@ -1,0 +1,68 @@
+import { OperatorError } from '../../OperatorError.js';
+import { FileError } from '../FileError.js';
+import { isBadDataError, runSqlFile } from '../session.js';
+import { RecordTally } from './RecordTally.js';
+
+const BATCH_ROW_COUNT = 2000;
+const PROGRESS_RECORD_COUNT = 50_000;
+
+/**
+ * @typedef {object} Conversion What one record becomes.
+ * @property {object[]} [rows] Rows for the staging statement.
+ * @property {string | null} [skipReason]
+ * @property {string | null} [unparsedText]
+ */
+
+async function insertRows(client, filePath, sqlName, rows) {
+  try {
+    await runSqlFile(client, sqlName, [JSON.stringify(rows)]);
+  } catch (error) {
+    if (isBadDataError(error)) {
+      throw new FileError(filePath, `a value cannot be stored (${error.detail ?? error.message})`);
+    }
+    throw error;
+  }
+}
+
+function convertAtLocation(filePath, record, convertRecord) {
+  try {
+    return convertRecord(record);
+  } catch (error) {
+    throw error instanceof OperatorError
+      ? new FileError(filePath, `${record.location}: ${error.message}`)
+      : error;
+  }
+}
+
+/**
+ * Converts a file's records and inserts them in batches.
+ * @template Record
+ * @param {import('pg').PoolClient} client
+ * @param {import('../dataFiles.js').DataFile} file
+ * @param {object} options
+ * @param {AsyncIterable<Record>} options.records
+ * @param {(record: Record) => Conversion} options.convertRecord
+ * @param {string} options.sqlName The statement that takes a JSON array of rows.
+ * @param {(message: string) => void} options.onProgress
+ * @returns {Promise<RecordTally>}
+ * @throws {FileError}
+ */
+export async function stageRecords(client, file, { records, convertRecord, sqlName, onProgress }) {
+  const tally = new RecordTally(file.relativePath);
+  const pendingRows = [];
+  onProgress(`Reading ${file.relativePath}`);
+
+  for await (const record of records) {
+    const conversion = convertAtLocation(file.filePath, record, convertRecord);
+    tally.addRecord(conversion);
+    conversion.rows?.forEach((row) => pendingRows.push(row));
+    if (pendingRows.length >= BATCH_ROW_COUNT) {
+      await insertRows(client, file.filePath, sqlName, pendingRows.splice(0));
+    }
+    if (tally.readCount % PROGRESS_RECORD_COUNT === 0) {
+      onProgress(`Read ${tally.readCount.toLocaleString('en-GB')} records of ${file.relativePath}`);
+    }
+  }
+  await insertRows(client, file.filePath, sqlName, pendingRows);
+  return tally;
+}
