@@ -1,7 +1,7 @@
 // Serialises the sample in each publisher's format, one feature a line.
 import { BOROUGHS } from './areas.mjs';
 import { findAreaAt, getLength, getPointAt } from './geometry.mjs';
-import { projectToNationalGrid, projectToWgs84 } from './projection.mjs';
+import { projectBounds, projectToNationalGrid, projectToWgs84 } from './projection.mjs';
 
 const POSTCODE_UNIT_LETTERS = 'ABDEFGHJLNPQRSTUWXYZ';
 const POSTCODE_QUALITY = 10;
@@ -20,18 +20,11 @@ function formatJsonArray(items) {
  * @returns {string}
  */
 export function formatGeoJson(areas, getProperties) {
-  const features = areas.map((area) => {
-    const [minX, minY, maxX, maxY] = area.bounds;
-    const ring = [
-      [minX, minY],
-      [maxX, minY],
-      [maxX, maxY],
-      [minX, maxY],
-      [minX, minY],
-    ];
-    const geometry = { type: 'MultiPolygon', coordinates: [[ring.map(projectToWgs84)]] };
-    return { type: 'Feature', properties: getProperties(area), geometry };
-  });
+  const features = areas.map((area) => ({
+    type: 'Feature',
+    properties: getProperties(area),
+    geometry: projectBounds(area.bounds),
+  }));
   return `{"type":"FeatureCollection","features":${formatJsonArray(features)}}`;
 }
 

@@ -51,6 +51,15 @@ function listKerbLines(street, streets) {
   return kerbLines;
 }
 
+function getLengthInZone(kerb, startOffset, zone) {
+  const maxLength = Math.floor(getLength(kerb) - startOffset);
+  let length = 0;
+  while (length < maxLength && findAreaAt([zone], getPointAt(kerb, startOffset + length + 1))) {
+    length += 1;
+  }
+  return length;
+}
+
 function fillKerbLine(kerb, { getNextType, getNextCornerType, getNextSpaceCount }) {
   const kerbLength = getLength(kerb);
   const orders = [];
@@ -65,30 +74,22 @@ function fillKerbLine(kerb, { getNextType, getNextCornerType, getNextSpaceCount 
     }
 
     const cornerType = offset === 0 ? getNextCornerType() : null;
-    const type = getOrderTypes(zone)[cornerType ?? getNextType()];
+    const typeName = cornerType ?? getNextType();
+    const type = getOrderTypes(zone)[typeName];
     const fullLength =
       type.lengthMetres ?? (type.spaceCount ?? getNextSpaceCount(start)) * SPACE_LENGTH_METRES;
     const length = Math.min(fullLength, availableLength);
     const spaceCount = type.lengthMetres ? undefined : Math.floor(length / SPACE_LENGTH_METRES);
-    orders.push({ ...type, line: sliceLine(kerb, offset, offset + length), zone, spaceCount });
+    orders.push({ ...type, typeName, line: sliceLine(kerb, offset, offset + length), zone, spaceCount });
     offset += length + GAP_METRES;
   }
   return orders;
 }
 
-function getLengthInZone(kerb, startOffset, zone) {
-  const maxLength = Math.floor(getLength(kerb) - startOffset);
-  let length = 0;
-  while (length < maxLength && findAreaAt([zone], getPointAt(kerb, startOffset + length + 1))) {
-    length += 1;
-  }
-  return length;
-}
-
 /**
  * Lays bays and lines along both kerbs of each street that has a `kerbPattern`, inside Westminster's zones.
  * @param {{ line: number[][], kerbPattern: string | null, tags: { name: string } }[]} streets
- * @returns {{ line: number[][], fields: Record<string, string | number | undefined> }[]}
+ * @returns {{ line: number[][], typeName: string, fields: Record<string, string | number | undefined> }[]}
  */
 export function createOrders(streets) {
   const typeCycles = new Map(
@@ -110,8 +111,9 @@ export function createOrders(streets) {
       .map((order) => ({ ...order, streetIndex }));
   });
 
-  return orders.map(({ line, fields, tariff, zone, spaceCount, streetIndex }, orderIndex) => ({
+  return orders.map(({ line, typeName, fields, tariff, zone, spaceCount, streetIndex }, orderIndex) => ({
     line,
+    typeName,
     fields: {
       pm_id: FIRST_ORDER_ID + orderIndex,
       ...fields,

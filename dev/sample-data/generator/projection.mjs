@@ -34,3 +34,18 @@ export function projectToWgs84(point) {
     return Number(degrees.toFixed(6));
   });
 }
+
+/**
+ * @param {number[]} bounds Local coordinates.
+ * @returns {{ type: 'MultiPolygon', coordinates: number[][][][] }} The rectangle in WGS84.
+ */
+export function projectBounds([minX, minY, maxX, maxY]) {
+  const ring = [
+    [minX, minY],
+    [maxX, minY],
+    [maxX, maxY],
+    [minX, maxY],
+    [minX, minY],
+  ];
+  return { type: 'MultiPolygon', coordinates: [[ring.map(projectToWgs84)]] };
+}
