@@ -7,6 +7,8 @@
  *   times    = time term { time term }
  */
 import { HOLIDAY, parseTerms } from './hoursTerms.js';
+import { tokenizeHours } from './hoursTokens.js';
+import { memoiseParser } from './memoise.js';
 import { ALL_DAYS, MONDAY_TO_FRIDAY, toWeekMask } from './week.js';
 
 /** @typedef {import('./week.js').HoursRange} HoursRange */
@@ -88,9 +90,9 @@ function hasHoursOnOffDay(clauses, hours) {
 }
 
 // A holiday is evaluated as its weekday, so holiday hours beyond the weekday's would be shown as free.
-function hasExtraHolidayHours(clauses, hours) {
+function hasExtraHolidayHours(clauses, hours, areHolidaysIncluded) {
   const holidayHours = clauses
-    .filter(({ hasHolidays }) => hasHolidays)
+    .filter(({ hasHolidays }) => hasHolidays || areHolidaysIncluded)
     .flatMap(({ times }) => expandClause({ days: MONDAY_TO_FRIDAY, times }));
   return holidayHours.length > 0 && (toWeekMask(holidayHours) & ~toWeekMask(hours)) !== 0n;
 }
@@ -100,8 +102,10 @@ function hasExtraHolidayHours(clauses, hours) {
  * @param {string} text
  * @returns {HoursRange[] | null}
  */
-export function parseHours(text) {
-  const terms = parseTerms(text);
+export const parseHours = memoiseParser((text) => {
+  const tokens = tokenizeHours(text);
+  const areHolidaysIncluded = tokens.some((token) => token.type === 'holidayInclusion');
+  const terms = parseTerms(tokens.filter((token) => token.type !== 'holidayInclusion'));
   if (!terms?.length) {
     return null;
   }
@@ -110,8 +114,8 @@ export function parseHours(text) {
     return null;
   }
   const hours = clauses.filter(({ days }) => days.length > 0).flatMap(expandClause);
-  if (hours.length === 0 || hasOverlap(hours)) {
+  if (hours.length === 0 || hasOverlap(hours) || hasHoursOnOffDay(clauses, hours)) {
     return null;
   }
-  return hasHoursOnOffDay(clauses, hours) || hasExtraHolidayHours(clauses, hours) ? null : hours;
-}
+  return hasExtraHolidayHours(clauses, hours, areHolidaysIncluded) ? null : hours;
+});

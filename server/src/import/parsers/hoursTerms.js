@@ -1,5 +1,4 @@
-import { tokenizeHours } from './hoursTokens.js';
-import { is24HourTime, resolveTimeRange } from './timeRange.js';
+import { resolveTimeRange } from './timeRange.js';
 import { ALL_DAYS, ALL_WEEK } from './week.js';
 
 /**
@@ -24,9 +23,9 @@ function expandDayRange([first, , last]) {
   return ALL_DAYS.filter((day) => day >= first.day || day <= last.day);
 }
 
-function expandTimeRange(tokens, has24HourTime) {
+function expandTimeRange(tokens, allTimes) {
   const [startTime, endTime] = tokens.filter((token) => token.type === 'time');
-  const range = resolveTimeRange(startTime, endTime, has24HourTime);
+  const range = resolveTimeRange(startTime, endTime, allTimes);
   return range && [range];
 }
 
@@ -53,13 +52,12 @@ function findProduction(tokens, tokenIndex) {
 }
 
 /**
- * Reduces an hours text to its day and time terms, or returns null if any token belongs to neither.
- * @param {string} text
+ * Reduces tokens to day and time terms, or returns null if any token belongs to neither.
+ * @param {ReturnType<typeof import('./hoursTokens.js').tokenizeHours>} tokens
  * @returns {Term[] | null}
  */
-export function parseTerms(text) {
-  const tokens = tokenizeHours(text);
-  const has24HourTime = tokens.some((token) => token.type === 'time' && is24HourTime(token));
+export function parseTerms(tokens) {
+  const allTimes = tokens.filter((token) => token.type === 'time');
   const terms = [];
   let separators = [];
   let tokenIndex = 0;
@@ -75,7 +73,7 @@ export function parseTerms(text) {
       return null;
     }
     const endIndex = tokenIndex + production.tokenTypes.length;
-    const values = production.getValues(tokens.slice(tokenIndex, endIndex), has24HourTime);
+    const values = production.getValues(tokens.slice(tokenIndex, endIndex), allTimes);
     if (!values) {
       return null;
     }

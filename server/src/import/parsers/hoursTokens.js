@@ -2,24 +2,27 @@ import { defineToken, scanTokens } from './scanner.js';
 import { ALL_DAYS, MONDAY_TO_FRIDAY } from './week.js';
 
 const DAY_SPELLINGS = [
-  'mondays?|mon|mo',
-  'tuesdays?|tues?|tu',
-  'wednesdays?|weds?|we',
-  'thursdays?|thurs?|thu|th',
-  'fridays?|fri|fr',
-  'saturdays?|sats?|sa',
-  'sundays?|suns?|su',
+  'mondays?|mon',
+  'tuesdays?|tues?',
+  'wednesdays?|weds?',
+  'thursdays?|thurs?|thu',
+  'fridays?|fri',
+  'saturdays?|sats?',
+  'sundays?|suns?',
 ];
 
 /** The source of a regular expression that matches the name of any weekday. */
 export const DAY_NAME = `(?:${DAY_SPELLINGS.join('|')})`;
 
 const HOLIDAY = String.raw`(?:(?:(?:bank|public)(?: and | & | or |/))?(?:bank|public) hol(?:iday)?s?|ph)`;
-const HOLIDAY_QUALIFIER = String.raw`(?:except|excluding|excl?\.?|not|including|incl?\.?)(?: on| for)?`;
+const NAMED_HOLIDAY = `(?:${HOLIDAY}|christmas day|boxing day|good friday)`;
+const HOLIDAY_LIST = `(?: on| for)? ${NAMED_HOLIDAY}(?:(?:,|,? and| &| or) ${NAMED_HOLIDAY})*`;
+const HOLIDAY_EXCLUSION = String.raw`(?:except|excluding|excl?\.?|not)${HOLIDAY_LIST}`;
+const HOLIDAY_INCLUSION = String.raw`(?:including|incl?\.?)${HOLIDAY_LIST}`;
 const MERIDIEM = String.raw` ?(?<meridiem>[ap])\.?m`;
 const HOURS_SUFFIX = ' ?(?:hrs|hours)';
 const SEPARATED_TIME = String.raw`(?<hour>\d{1,2})[:.](?<minute>\d\d)(?::00)?(?:${MERIDIEM}|${HOURS_SUFFIX})?`;
-const COMPACT_TIME = String.raw`(?<hour>\d\d)(?<minute>\d\d)(?:${MERIDIEM}|${HOURS_SUFFIX})?`;
+const COMPACT_TIME = String.raw`(?<hour>\d{1,2})(?<minute>00|01|15|30|45|59)(?:${MERIDIEM}|${HOURS_SUFFIX})?`;
 const WHOLE_HOUR = String.raw`(?<hour>\d{1,2})(?:${MERIDIEM})?`;
 const OPTIONAL_TWELVE = '(?:12(?:[:.]00)? ?)?';
 
@@ -29,15 +32,15 @@ function defineTime(pattern) {
     hour: Number(groups.hour),
     minute: Number(groups.minute ?? 0),
     meridiem: groups.meridiem ? `${groups.meridiem.toLowerCase()}m` : null,
-    hasLeadingZero: groups.hour.startsWith('0'),
     hasFourDigits: groups.hour.length === 2 && groups.minute !== undefined,
   }));
 }
 
 const DEFINITIONS = [
   defineToken(' ', { type: 'filler' }),
-  // Holidays are evaluated as their weekday, so including or excluding them changes no range.
-  defineToken(`${HOLIDAY_QUALIFIER} ${HOLIDAY}`, { type: 'filler' }),
+  // A holiday is evaluated as its weekday, which is the stricter reading of an exclusion.
+  defineToken(HOLIDAY_EXCLUSION, { type: 'filler' }),
+  defineToken(HOLIDAY_INCLUSION, { type: 'holidayInclusion' }),
   defineToken(HOLIDAY, { type: 'holiday' }),
   defineToken(/daily|every ?day|all week|all days|(?:7|seven) days(?: a week| per week)?/, {
     type: 'days',

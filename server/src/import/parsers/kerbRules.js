@@ -1,10 +1,11 @@
 import { createRule, createUnknownRule } from './rule.js';
-import { ALL_WEEK, isAllWeek } from './week.js';
+import { ALL_WEEK, isAllWeek, MONDAY_TO_FRIDAY, toWeekMask } from './week.js';
 
 /** @typedef {{ kind: string, subtype?: string }} Classification */
 
 // A shorter free stay is for setting down, not parking.
 const MIN_PARKING_STAY_MINUTES = 15;
+const WEEKDAY_NOON_MASK = toWeekMask([{ days: MONDAY_TO_FRIDAY, start_time: '12:00', end_time: '12:01' }]);
 
 const RESERVED_SUBTYPES = [
   'dedicated_disabled',
@@ -101,14 +102,23 @@ function resolveHours({ uses, hours }, kind) {
   return isUnrestricted || !PART_TIME_KINDS.includes(kind) ? [ALL_WEEK] : null;
 }
 
-function isFreeOutsideHours({ uses, max_stay_min }, kind) {
+function hasValidStayLimit({ uses, max_stay_min, no_return_min }, kind) {
+  // A limit on a yellow line belongs to parking at other times, which the text does not describe.
+  if (kind === 'single_yellow') {
+    return max_stay_min === null && no_return_min === null;
+  }
+  const isLimited = uses.includes('limited') || no_return_min !== null;
+  return kind !== 'free' || !isLimited || max_stay_min !== null;
+}
+
+function isFreeOutsideHours({ uses, hours, max_stay_min }, kind) {
   // A loading ban lies on a waiting restriction, whose hours are usually longer.
   if (uses.includes('no_loading')) {
     return false;
   }
-  // Hours without a limit say when the bay is free, which implies that otherwise it is not.
+  // Without a daytime limit the hours say when the bay is free, which implies that otherwise it is not.
   if (kind === 'free') {
-    return max_stay_min !== null;
+    return max_stay_min !== null && (WEEKDAY_NOON_MASK & ~toWeekMask(hours)) === 0n;
   }
   return PART_TIME_KINDS.includes(kind);
 }
@@ -122,12 +132,11 @@ function isFreeOutsideHours({ uses, max_stay_min }, kind) {
 export function createKerbRules(restriction) {
   const kind = classifyUses(restriction.uses)?.kind;
   const hours = kind && resolveHours(restriction, kind);
-  const isLimited = restriction.uses.includes('limited') || restriction.no_return_min !== null;
-  if (!hours || (kind === 'free' && isLimited && restriction.max_stay_min === null)) {
+  if (!hours || !hasValidStayLimit(restriction, kind)) {
     return null;
   }
   const rules = createStatedRules({ ...restriction, hours });
-  if (isFreeOutsideHours(restriction, rules[0].kind) || isAllWeek(hours)) {
+  if (isAllWeek(hours) || isFreeOutsideHours(restriction, rules[0].kind)) {
     return rules;
   }
   return [...rules, createUnknownRule('unstated_hours')];

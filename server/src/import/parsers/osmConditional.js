@@ -12,15 +12,18 @@ import { ALL_WEEK_MASK, subtractPeriods, toWeekMask } from './week.js';
 // A semicolon also occurs inside parentheses, and inside a value such as `ticket;residents`.
 const CLAUSE_SEPARATOR = /(?<=\)\s*|@[^;()]*);/;
 const CLAUSE = /^(?<value>[^@]+)@\s*(?:\((?<enclosed>[^()]+)\)|(?<bare>[^()]+))$/;
+// The hours parser refuses two-letter days, which in a council's text can be zone codes.
+const DAY_NAMES = { mo: 'Mon', tu: 'Tue', we: 'Wed', th: 'Thu', fr: 'Fri', sa: 'Sat', su: 'Sun' };
 const ENDS_WITH_DAY = new RegExp(String.raw`\b(?:${DAY_NAME}|PH)\s*$`, 'i');
 
-/**
- * Parses weekly `opening_hours` syntax to a week mask, or returns null.
- * @param {string} text
- * @returns {bigint | null}
- */
+function expandSentence(sentence) {
+  const text = sentence.replace(/\b[a-z]{2}\b/gi, (word) => DAY_NAMES[word.toLowerCase()] ?? word);
+  return ENDS_WITH_DAY.test(text) ? `${text} 00:00-24:00` : text;
+}
+
+/** Parses weekly `opening_hours` syntax to a week mask, or returns null. */
 function parseOpeningHours(text) {
-  const sentences = text.split(';').map((part) => (ENDS_WITH_DAY.test(part) ? `${part} 00:00-24:00` : part));
+  const sentences = text.split(';').map(expandSentence);
   const hours = parseHours(sentences.join(';'));
   if (!hours) {
     return null;

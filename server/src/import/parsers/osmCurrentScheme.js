@@ -2,7 +2,8 @@ import { parseTagPeriods, resolvePeriodUses } from './osmConditional.js';
 import { parseTariff } from './tariff.js';
 import { subtractPeriods } from './week.js';
 
-const PARKING_POSITIONS = ['lane', 'street_side', 'on_kerb', 'half_on_kerb', 'shoulder', 'yes'];
+/** The values of `parking:<side>` that mean that cars park there. */
+export const PARKING_POSITIONS = ['lane', 'street_side', 'on_kerb', 'half_on_kerb', 'shoulder', 'yes'];
 const OTHER_POSITIONS = [undefined, 'no', 'separate'];
 
 /** The uses of the `restriction` values, which the old scheme shares. */
@@ -37,6 +38,7 @@ const KNOWN_KEYS = [
   'charge',
   'private',
   'permit',
+  'authentication:disc',
   ...CONDITIONAL_KEYS.flatMap((key) => [key, `${key}:conditional`]),
 ];
 
@@ -65,8 +67,12 @@ function isOtherwiseFree(tags, periods) {
   if (hasPermitHint && !periods.some(({ uses }) => uses.includes('permit'))) {
     return false;
   }
+  const maxStay = tags.maxstay ?? tags['maxstay:conditional'];
+  if (tags['authentication:disc'] === 'yes' && !maxStay) {
+    return false;
+  }
   // Residents' bays are also tagged `fee=no`, so that tag alone does not say who may park, or when.
-  const hasTerms = Boolean(tags.access ?? tags.restriction ?? tags.maxstay ?? tags['maxstay:conditional']);
+  const hasTerms = Boolean(tags.access ?? tags.restriction ?? maxStay);
   const hasHours = periods.some((period) => period.hasHours);
   return PARKING_POSITIONS.includes(tags['']) && tags.fee !== undefined && (hasTerms || hasHours);
 }

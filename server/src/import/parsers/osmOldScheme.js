@@ -1,7 +1,7 @@
 import { parseTagPeriods, resolvePeriodUses } from './osmConditional.js';
-import { PROHIBITION_USES } from './osmCurrentScheme.js';
+import { PARKING_POSITIONS, PROHIBITION_USES } from './osmCurrentScheme.js';
 
-const PARKING_LANES = ['parallel', 'diagonal', 'perpendicular', 'marked', 'yes'];
+const PARKING_LANES = ['parallel', 'diagonal', 'perpendicular', 'marked', ...PARKING_POSITIONS];
 const LANE_USES = {
   ...Object.fromEntries([...PARKING_LANES, 'no', 'separate'].map((value) => [value, []])),
   ...PROHIBITION_USES,

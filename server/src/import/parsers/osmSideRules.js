@@ -1,5 +1,5 @@
 import { parseDuration } from './duration.js';
-import { createStatedRules } from './kerbRules.js';
+import { classifyUses, createStatedRules } from './kerbRules.js';
 import { parseTagPeriods } from './osmConditional.js';
 import { normalisePermitCodes } from './permitCodes.js';
 import { ALL_WEEK_MASK, subtractPeriods, toHours } from './week.js';
@@ -16,10 +16,8 @@ import { ALL_WEEK_MASK, subtractPeriods, toHours } from './week.js';
  */
 
 const NO_LIMIT_VALUES = ['no', 'none', 'unlimited'];
-// In London these rarely apply all week, so a tag without hours leaves the hours unstated.
-const PART_TIME_USES = ['paid', 'permit'];
 // Outside the hours of any other use, such as a school's no stopping, a yellow line often remains.
-const SELF_CONTAINED_USES = [...PART_TIME_USES, 'no_waiting'];
+const SELF_CONTAINED_USES = ['paid', 'permit', 'no_waiting'];
 const STAY_LIMITED_USES = ['free', 'paid', 'disabled', 'ev', 'loading'];
 
 const hasAnyUse = (period, uses) => period.uses.some((use) => uses.includes(use));
@@ -62,14 +60,18 @@ export function createSideRules(side) {
     return null;
   }
   const restrictions = side.periods.filter(({ uses }) => uses.length > 0);
-  const periods = restrictions.filter((period) => period.hasHours || !hasAnyUse(period, PART_TIME_USES));
+  // A residents' scheme rarely applies all week, so without hours it states no rule.
+  const periods = restrictions.filter(
+    ({ uses, hasHours }) => hasHours || classifyUses(uses).kind !== 'permit',
+  );
   const remainingMask = subtractPeriods(ALL_WEEK_MASK, periods);
   const isRemainderFree =
     side.isOtherwiseFree &&
     restrictions.every((period) => period.hasHours && hasAnyUse(period, SELF_CONTAINED_USES));
   const rules = periods.flatMap((period) => createPeriodRules(period, stayLimits, side));
   if (!isRemainderFree) {
-    return { rules, isComplete: remainingMask === 0n };
+    const areFeeHoursUnstated = periods.some(({ uses, hasHours }) => uses.includes('paid') && !hasHours);
+    return { rules, isComplete: remainingMask === 0n && !areFeeHoursUnstated };
   }
 
   const freeRules = createPeriodRules({ uses: ['free'], mask: remainingMask }, stayLimits, side);

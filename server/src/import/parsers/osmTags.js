@@ -20,11 +20,13 @@ const PARKING_KEY =
 // Sub-keys that describe the layout or the survey, and say nothing of who may park.
 const DESCRIPTIVE_WORDS = [
   'orientation|parallel|diagonal|perpendicular|markings|staggered|direction|surface|width',
-  'reason|source|check_date|authentication|payment',
+  'reason|source|check_date|authentication:ticket|payment',
 ].join('|');
 const DESCRIPTIVE_KEY = new RegExp(`:(?:${DESCRIPTIVE_WORDS})(?::|$)|:capacity$`);
 const WAY_ACCESS_KEYS = ['motorcar', 'motor_vehicle', 'vehicle', 'access'];
 const PUBLIC_ACCESS_VALUES = [undefined, 'yes', 'designated'];
+// On the way itself these are not parking tags, but they cast doubt on any that say that parking is free.
+const WAY_CONDITION_KEYS = ['fee', 'maxstay', ...WAY_ACCESS_KEYS.map((key) => `${key}:conditional`)];
 const PROHIBITION_KINDS = ['double_yellow', 'no_stopping'];
 
 /** Returns one side's values by sub-key. A tag for the side itself replaces the one for both sides. */
@@ -44,6 +46,18 @@ function mergeSides(sides) {
   };
 }
 
+function parseSchemes(currentTags, laneTags, conditionTags) {
+  if (Object.keys({ ...laneTags, ...conditionTags }).length === 0) {
+    return [parseCurrentSide(currentTags)];
+  }
+  // Editors migrate the position and zone to the current scheme, and leave the condition in the old one.
+  const { '': position, zone, ...otherTags } = currentTags;
+  const oldSide = parseOldSide({ '': position, ...laneTags }, { residents: zone, ...conditionTags });
+  const hasTwoPositions = position !== undefined && laneTags[''] !== undefined;
+  const hasCurrentTerms = hasTwoPositions || Object.keys(otherTags).length > 0;
+  return hasCurrentTerms ? [oldSide, parseCurrentSide(currentTags)] : [oldSide];
+}
+
 /** Returns a side's rules from whichever schemes it is tagged in, or null if any tag is unparsed. */
 function parseSide(parkingTags, sideName, wayAccess) {
   const [currentTags, laneTags, conditionTags] = [undefined, 'lane', 'condition'].map((group) =>
@@ -52,12 +66,7 @@ function parseSide(parkingTags, sideName, wayAccess) {
   if (wayAccess === 'private') {
     currentTags.access ??= wayAccess;
   }
-  const hasOldTags = Object.keys({ ...laneTags, ...conditionTags }).length > 0;
-  const hasCurrentTags = Object.keys(currentTags).length > 0;
-  const schemes = [
-    ...(hasOldTags ? [parseOldSide(laneTags, conditionTags)] : []),
-    ...(hasCurrentTags || !hasOldTags ? [parseCurrentSide(currentTags)] : []),
-  ];
+  const schemes = parseSchemes(currentTags, laneTags, conditionTags);
   const results = schemes.map((side) => side && createSideRules(side));
   return results.includes(null) ? null : mergeSides(results);
 }
@@ -85,7 +94,9 @@ function parseStreet(entries, tags) {
     return null;
   }
   const { rules, isComplete } = combineStreetSides(sides);
-  return { rules, isComplete: isComplete && PUBLIC_ACCESS_VALUES.includes(wayAccess) };
+  const isWayUnrestricted =
+    PUBLIC_ACCESS_VALUES.includes(wayAccess) && !WAY_CONDITION_KEYS.some((key) => key in tags);
+  return { rules, isComplete: isComplete && isWayUnrestricted };
 }
 
 /**

@@ -1,5 +1,6 @@
 import { splitEventClause } from './eventDays.js';
 import { parseHours } from './hours.js';
+import { memoiseParser } from './memoise.js';
 import { normalisePermitCodes } from './permitCodes.js';
 import { tokenizeRestriction } from './restrictionTokens.js';
 import { MAX_TEXT_LENGTH } from './scanner.js';
@@ -16,15 +17,33 @@ import { MAX_TEXT_LENGTH } from './scanner.js';
 
 const CONNECTOR = String.raw`(?:[ ,;:./()&–—-]|\b(?:and|or|with|for)\b|<br ?/?>)`;
 const OUTER_CONNECTORS = new RegExp(`^${CONNECTOR}+|${CONNECTOR}+$`, 'gi');
+const ALTERNATIVE_ENDING = /\bor $/i;
 const TRUNCATED_ENDING = /(?:\b(?:and|or|with|for)|[&–—-])\s*$/i;
 
-/** Returns the text before, between and after the recognised phrases. */
-function listRemainders(tokens) {
-  const remainders = [''];
+/** Joins each run of unknown tokens, which is the text between two recognised phrases. */
+function joinUnknownTokens(tokens) {
+  const joinedTokens = [];
   for (const token of tokens) {
-    remainders.push(token.type === 'unknown' ? remainders.pop() + token.text : '');
+    const isContinuation = token.type === 'unknown' && joinedTokens.at(-1)?.type === 'unknown';
+    joinedTokens.push(isContinuation ? { ...token, text: joinedTokens.pop().text + token.text } : token);
   }
-  return remainders;
+  return joinedTokens;
+}
+
+const getHoursText = ({ type, text }) => (type === 'unknown' ? text.replace(OUTER_CONNECTORS, '') : '');
+
+// In "Pay and display 9am-5pm; permit holders only", the hours need not apply to the second use.
+function hasUseWithoutHours(tokens) {
+  const hoursIndex = tokens.findIndex(getHoursText);
+  if (hoursIndex === -1 || ALTERNATIVE_ENDING.test(tokens[hoursIndex].text)) {
+    return false;
+  }
+  const hasUse = (part) => part.some(({ type, isException }) => type === 'use' && !isException);
+  return hasUse(tokens.slice(0, hoursIndex)) && hasUse(tokens.slice(hoursIndex));
+}
+
+function isTruncated(tokens) {
+  return tokens.at(-1)?.type === 'unknown' && TRUNCATED_ENDING.test(tokens.at(-1).text);
 }
 
 function listDistinctValues(tokens, type, property) {
@@ -42,18 +61,17 @@ function hasTermsInEventClause(eventText) {
  * @param {string} text
  * @returns {Restriction | null}
  */
-export function parseRestriction(text) {
+export const parseRestriction = memoiseParser((text) => {
   if (text.length > MAX_TEXT_LENGTH) {
     return null;
   }
   const { regularText, eventText } = splitEventClause(text);
-  const tokens = tokenizeRestriction(regularText);
-  const remainders = listRemainders(tokens);
-  if (TRUNCATED_ENDING.test(remainders.at(-1)) || hasTermsInEventClause(eventText)) {
+  const tokens = joinUnknownTokens(tokenizeRestriction(regularText));
+  if (isTruncated(tokens) || hasUseWithoutHours(tokens) || hasTermsInEventClause(eventText)) {
     return null;
   }
 
-  const hoursTexts = remainders.map((remainder) => remainder.replace(OUTER_CONNECTORS, '')).filter(Boolean);
+  const hoursTexts = tokens.map(getHoursText).filter(Boolean);
   const maxStays = listDistinctValues(tokens, 'maxStay', 'minutes');
   const noReturns = listDistinctValues(tokens, 'noReturn', 'minutes');
   if ([hoursTexts, maxStays, noReturns].some(({ length }) => length > 1)) {
@@ -71,4 +89,13 @@ export function parseRestriction(text) {
     no_return_min: noReturns[0] ?? null,
     permit_zone: normalisePermitCodes(tokens.flatMap((token) => token.codes ?? []).join(', ')),
   };
+});
+
+/**
+ * Returns the uses that a text mentions, whether or not the rest of it can be parsed.
+ * @param {string} text
+ * @returns {string[]}
+ */
+export function listMentionedUses(text) {
+  return listDistinctValues(tokenizeRestriction(text), 'use', 'use');
 }

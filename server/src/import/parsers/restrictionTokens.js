@@ -5,7 +5,7 @@ import { defineToken, scanTokens } from './scanner.js';
 const POSSESSIVE = "(?:['’]s|s['’]?)?";
 const PERMIT = `permits?(?:[ -]?holder${POSSESSIVE})?`;
 const BADGE = `badge(?:[ -]?holder${POSSESSIVE})?`;
-const RESIDENT = `resident${POSSESSIVE}`;
+const RESIDENT = `resident${POSSESSIVE}(?: (?:and|or|&) business)?`;
 
 // The first match wins, so a phrase precedes any shorter phrase that it starts with.
 const GENERAL_USES = [
@@ -67,11 +67,15 @@ function defineDuration(pattern, type) {
 
 function defineUserClass(pattern, use) {
   const { source } = new RegExp(pattern);
-  const phrase = `(?:except (?:for )?)?(?:${source})(?: vehicles?)?`;
+  const phrase = `(?<exception>except (?:for )?)?(?:${source})(?: vehicles?)?`;
   return defineToken(`${phrase}(?<bayNumber>(?: bay| only)* ${BAY_NUMBER})?`, ({ groups }) => {
     // A numbered disabled bay belongs to one badge holder.
     const isDedicated = use === 'disabled' && groups.bayNumber !== undefined;
-    return { type: 'use', use: isDedicated ? 'dedicated_disabled' : use };
+    return {
+      type: 'use',
+      use: isDedicated ? 'dedicated_disabled' : use,
+      isException: Boolean(groups.exception),
+    };
   });
 }
 

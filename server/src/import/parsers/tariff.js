@@ -1,5 +1,6 @@
 import { DURATION, parseDuration } from './duration.js';
 import { DAY_NAME } from './hoursTokens.js';
+import { memoiseParser } from './memoise.js';
 import { defineToken, scanTokens } from './scanner.js';
 import { MINUTES_PER_HOUR } from './week.js';
 
@@ -58,11 +59,11 @@ const DEFINITIONS = [
  * @param {string} text
  * @returns {Price | null}
  */
-export function parseTariff(text) {
+export const parseTariff = memoiseParser((text) => {
   const tokens = scanTokens(text, DEFINITIONS);
   const prices = tokens.flatMap((token) => token.prices ?? []);
   if (prices.length === 0 || tokens.some((token) => token.type === 'unknown')) {
     return null;
   }
   return { price_per_hour_pence: Math.min(...prices), price_per_hour_max_pence: Math.max(...prices) };
-}
+});

@@ -5,16 +5,17 @@ import { formatTime, MINUTES_PER_DAY, MINUTES_PER_HOUR } from './week.js';
  * @property {number} hour
  * @property {number} minute
  * @property {'am' | 'pm' | null} meridiem
- * @property {boolean} [hasLeadingZero]
  * @property {boolean} [hasFourDigits]
  */
 
 const NOON_HOUR = 12;
 const HALF_DAY_MINUTES = NOON_HOUR * MINUTES_PER_HOUR;
 // Controls commonly start from 7am, so "8-10pm" can mean 8am whereas "2-4pm" cannot mean 2am.
-const EARLIEST_MORNING_START_MINUTE = 7 * MINUTES_PER_HOUR;
+const EARLIEST_MORNING_START_HOUR = 7;
 // A longer overnight range, such as "8am to 6am", is more likely a mistyped daytime range.
 const MAX_OVERNIGHT_MINUTES = 19 * MINUTES_PER_HOUR;
+
+const is24HourTime = ({ hour }) => hour === 0 || hour > NOON_HOUR;
 
 function isValidTime({ hour, minute, meridiem }) {
   if (minute >= MINUTES_PER_HOUR) {
@@ -31,13 +32,13 @@ function isValidTime({ hour, minute, meridiem }) {
 function listCandidates(time, is24HourClock) {
   const literalMinute = time.hour * MINUTES_PER_HOUR + time.minute;
   const morningMinute = literalMinute % HALF_DAY_MINUTES;
-  if (time.hour > NOON_HOUR) {
+  if (is24HourTime(time)) {
     return [literalMinute % MINUTES_PER_DAY];
   }
   if (time.meridiem) {
     return [time.meridiem === 'am' ? morningMinute : morningMinute + HALF_DAY_MINUTES];
   }
-  if (is24HourClock || time.hasLeadingZero) {
+  if (is24HourClock) {
     return [literalMinute];
   }
   return [morningMinute, morningMinute + HALF_DAY_MINUTES];
@@ -58,32 +59,39 @@ function selectReading(readings, endTime) {
     return sameDayReadings[0];
   }
   const [morningReading, afternoonReading] = sameDayReadings;
-  const isMeridiemShared = endTime.meridiem === 'pm' && morningReading.start < EARLIEST_MORNING_START_MINUTE;
+  const isMeridiemShared =
+    endTime.meridiem === 'pm' && morningReading.start < EARLIEST_MORNING_START_HOUR * MINUTES_PER_HOUR;
   return isMeridiemShared ? afternoonReading : undefined;
 }
 
-/**
- * Tests whether a time exists only on the 24-hour clock.
- * @param {TimeToken} time
- * @returns {boolean}
- */
-export function is24HourTime(time) {
-  return time.hour > NOON_HOUR;
+function isOn24HourClock(startTime, endTime, allTimes) {
+  if (startTime.meridiem || endTime.meridiem) {
+    return false;
+  }
+  if (is24HourTime(startTime) || is24HourTime(endTime)) {
+    return true;
+  }
+  if (allTimes.some((time) => time.meridiem)) {
+    return false;
+  }
+  const isMorningRange = startTime.hour >= EARLIEST_MORNING_START_HOUR && startTime.hour <= endTime.hour;
+  return (
+    (startTime.hasFourDigits && endTime.hasFourDigits) || (isMorningRange && allTimes.some(is24HourTime))
+  );
 }
 
 /**
  * Resolves two times to a range, or returns null if they are invalid or have several readings.
  * @param {TimeToken} startTime
  * @param {TimeToken} endTime
- * @param {boolean} has24HourTime Whether any time in the same text satisfies `is24HourTime`.
+ * @param {TimeToken[]} allTimes Every time in the same text, as evidence of the clock that it uses.
  * @returns {{ start_time: string, end_time: string } | null}
  */
-export function resolveTimeRange(startTime, endTime, has24HourTime) {
+export function resolveTimeRange(startTime, endTime, allTimes) {
   if (!isValidTime(startTime) || !isValidTime(endTime)) {
     return null;
   }
-  const hasMeridiem = Boolean(startTime.meridiem || endTime.meridiem);
-  const is24HourClock = !hasMeridiem && (has24HourTime || (startTime.hasFourDigits && endTime.hasFourDigits));
+  const is24HourClock = isOn24HourClock(startTime, endTime, allTimes);
   const starts = listCandidates(startTime, is24HourClock).map(normaliseStart);
   const ends = listCandidates(endTime, is24HourClock).map(normaliseEnd);
   if (starts.length > 1 && ends.length > 1) {

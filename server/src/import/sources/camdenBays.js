@@ -21,8 +21,7 @@ export const CAMDEN_BAY_FIELDS = [
 function parseColumns({ typeText, hoursText, stayText, permitText }) {
   const type = parseRestriction(typeText ?? '');
   const hours = parseHours(splitEventClause(hoursText ?? '').regularText);
-  // The portal's export writes "loading 40 minutes" where the API has "40 minutes", on any type of bay.
-  const stay = parseRestriction(stayText?.replace(/^loading /i, '') ?? '');
+  const stay = parseRestriction(stayText ?? '');
   if (!type || !hours || !stay || type.hours || stay.hours) {
     return null;
   }
@@ -31,7 +30,7 @@ function parseColumns({ typeText, hoursText, stayText, permitText }) {
     hours,
     max_stay_min: stay.max_stay_min ?? type.max_stay_min,
     no_return_min: stay.no_return_min ?? type.no_return_min,
-    permit_zone: normalisePermitCodes(permitText),
+    permit_zone: type.uses.includes('permit') ? normalisePermitCodes(permitText) : null,
   };
 }
 
@@ -44,18 +43,19 @@ function parseColumns({ typeText, hoursText, stayText, permitText }) {
 export function mapCamdenBay(properties) {
   const typeText = readText(properties, 'restriction_type');
   const hoursText = readText(properties, 'times_of_operation');
-  const stayText = readText(properties, 'maximum_stay');
+  // The portal's export writes "loading 40 minutes" where the API has "40 minutes", on any type of bay.
+  const stayText = readText(properties, 'maximum_stay')?.replace(/^loading /i, '');
   const permitText = readText(properties, 'valid_parking_permits');
   return {
     source_id: readRequiredText(properties, 'unique_identifier'),
     street_name: readText(properties, 'road_name'),
     zone_code: normalisePermitCodes(readText(properties, 'controlled_parking_zone')),
     space_count: readCount(properties, 'parking_spaces'),
-    payment_code: readText(properties, 'cashless_identifier'),
     last_verified: readDate(properties, 'last_uploaded'),
     ...interpretKerbRecord({
       restriction: parseColumns({ typeText, hoursText, stayText, permitText }),
       tariffText: readText(properties, 'tariff'),
+      paymentCode: readText(properties, 'cashless_identifier'),
       sourceText: joinTexts([typeText, hoursText, stayText && `maximum stay ${stayText}`]),
     }),
   };

@@ -1,5 +1,5 @@
 import { createRule } from '../parsers/rule.js';
-import { readRequiredText, readValidity } from './fields.js';
+import { readDate, readRequiredText } from './fields.js';
 
 const NOT_SUSPENDED_STATUS = 'available';
 
@@ -8,14 +8,18 @@ const NOT_SUSPENDED_STATUS = 'available';
  * The rule covers the whole of its first and last day, and a missing date leaves that end open.
  * @param {import('./fields.js').Properties} properties
  * @returns {{ space_id: string, rules: import('../parsers/rule.js').Rule[] } | null}
- * @throws {import('../../OperatorError.js').OperatorError} If the id or status is empty, or a date is invalid.
+ * @throws {import('../../OperatorError.js').OperatorError} If the id or status is empty, or a date is unreadable.
  */
 export function mapSuspension(properties) {
   const status = readRequiredText(properties, 'suspension_status');
-  const validity = readValidity(properties, 'suspension_start_date', 'suspension_end_date');
-  if (status.toLowerCase() === NOT_SUSPENDED_STATUS && validity.valid_from === null) {
+  const startDate = readDate(properties, 'suspension_start_date');
+  const endDate = readDate(properties, 'suspension_end_date');
+  if (status.toLowerCase() === NOT_SUSPENDED_STATUS && startDate === null) {
     return null;
   }
+  // Reversed dates would make a rule that never applies, on a space that is listed as suspended.
+  const isReversed = startDate && endDate && endDate < startDate;
+  const validity = isReversed ? {} : { valid_from: startDate, valid_to: endDate };
   return {
     space_id: readRequiredText(properties, 'space_identifier'),
     rules: [createRule({ kind: 'reserved', subtype: 'suspension', ...validity })],

@@ -1,9 +1,11 @@
 import { format, isValid, parse } from 'date-fns';
 import { OperatorError } from '../../OperatorError.js';
+import { memoiseParser } from '../parsers/memoise.js';
 
 /** @typedef {Record<string, unknown>} Properties A feature's values by normalised field name. */
 
 const NULL_TEXT = /^(?:n\/a|\(none\)|<?null>?)?$/i;
+const CONTROL_CHARACTER = /(?!\n)\p{Cc}/gu;
 const NAMED_ENTITIES = {
   amp: '&',
   apos: "'",
@@ -38,6 +40,17 @@ function decodeEntity(entity, name, codePoint) {
   return name ? NAMED_ENTITIES[name] : String.fromCodePoint(Number(codePoint));
 }
 
+const parseDate = memoiseParser((text) => {
+  const dateText = text.replace(TIME_SUFFIX, '').replace(/[-/.]/g, ' ');
+  for (const dateFormat of DATE_FORMATS) {
+    const date = parse(dateText, dateFormat, new Date());
+    if (isValid(date) && date.getFullYear() >= MIN_YEAR) {
+      return format(date, 'yyyy-MM-dd');
+    }
+  }
+  return null;
+});
+
 /**
  * Returns a field as trimmed text, or null if it is absent, blank or a publisher's spelling of null.
  * @param {Properties} properties
@@ -47,7 +60,7 @@ function decodeEntity(entity, name, codePoint) {
 export function readText(properties, field) {
   const value = properties[field] ?? '';
   const rawText = typeof value === 'string' ? value : JSON.stringify(value);
-  const text = rawText.replace(ENTITY, decodeEntity).trim();
+  const text = rawText.replace(ENTITY, decodeEntity).replace(CONTROL_CHARACTER, ' ').trim();
   return NULL_TEXT.test(text) ? null : text;
 }
 
@@ -88,32 +101,12 @@ export function readDate(properties, field) {
   if (text === null) {
     return null;
   }
-  const dateText = text.replace(TIME_SUFFIX, '').replace(/[-/.]/g, ' ');
-  for (const dateFormat of DATE_FORMATS) {
-    const date = parse(dateText, dateFormat, new Date());
-    if (isValid(date) && date.getFullYear() >= MIN_YEAR) {
-      return format(date, 'yyyy-MM-dd');
-    }
+  const date = parseDate(text);
+  if (date) {
+    return date;
   }
   const quotedText = JSON.stringify(text.slice(0, MAX_QUOTED_LENGTH));
   throw new OperatorError(`${field} ${quotedText} is not a date. Use YYYY-MM-DD or DD/MM/YYYY`);
-}
-
-/**
- * Returns two date fields as a rule's validity.
- * @param {Properties} properties
- * @param {string} startField
- * @param {string} endField
- * @returns {{ valid_from: string | null, valid_to: string | null }}
- * @throws {OperatorError} If a date is unreadable, or the end precedes the start.
- */
-export function readValidity(properties, startField, endField) {
-  const startDate = readDate(properties, startField);
-  const endDate = readDate(properties, endField);
-  if (startDate && endDate && endDate < startDate) {
-    throw new OperatorError(`${endField} ${endDate} is before ${startField} ${startDate}`);
-  }
-  return { valid_from: startDate, valid_to: endDate };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { hasEventMention } from '../parsers/eventDays.js';
 import { classifyUses, createKerbRules } from '../parsers/kerbRules.js';
-import { tokenizeRestriction } from '../parsers/restrictionTokens.js';
+import { listMentionedUses } from '../parsers/restriction.js';
 import { createUnknownRule } from '../parsers/rule.js';
 import { parseTariff } from '../parsers/tariff.js';
 import { formatSourceText, joinTexts } from './fields.js';
@@ -11,6 +11,7 @@ import { formatSourceText, joinTexts } from './fields.js';
  * @property {'high' | 'low'} confidence
  * @property {import('../parsers/week.js').HoursRange[] | null} hours Null if the record is unparsed.
  * @property {import('../parsers/rule.js').Rule[]} rules With `event_day` and `unstated_hours`.
+ * @property {string | null} payment_code
  * @property {string | null} source_text
  * @property {string | null} unparsed_text Set exactly when `confidence` is low.
  */
@@ -22,7 +23,6 @@ import { formatSourceText, joinTexts } from './fields.js';
  *   street_name: string | null,
  *   zone_code: string | null,
  *   space_count: number | null,
- *   payment_code: string | null,
  *   last_verified: string | null,
  * }} KerbRecord
  */
@@ -31,24 +31,21 @@ const LINE_KINDS = ['single_yellow', 'double_yellow', 'no_stopping'];
 const EMPTY_RECORD_TEXT = '(no text)';
 
 function getSegmentType(restriction, sourceText) {
-  const uses = restriction?.uses ?? tokenizeRestriction(sourceText ?? '').flatMap((token) => token.use ?? []);
+  const uses = restriction?.uses ?? listMentionedUses(sourceText ?? '');
   return LINE_KINDS.includes(classifyUses(uses)?.kind) ? 'line' : 'bay';
 }
 
 /** Returns the rules, or the text that prevents them. */
-function resolveRules({ restriction, tariffText, sourceText }) {
+function resolveRules({ restriction, tariffText, paymentCode, sourceText }) {
   const kind = restriction && classifyUses(restriction.uses)?.kind;
   // The tariff of any other kind is not for an ordinary car, such as a motorcycle's daily price.
-  const hasCarTariff = tariffText !== null && (kind === 'paid' || kind === 'free');
-  const price = hasCarTariff ? parseTariff(tariffText) : null;
-  const rules = restriction && createKerbRules({ ...restriction, price });
-  if (!rules) {
-    return { unparsedText: sourceText ?? EMPTY_RECORD_TEXT };
-  }
-  if (hasCarTariff && (kind === 'free' || !price)) {
+  const price = kind === 'paid' && tariffText ? parseTariff(tariffText) : undefined;
+  const isFreeContradicted = kind === 'free' && Boolean(tariffText ?? paymentCode ?? restriction.permit_zone);
+  if (price === null || isFreeContradicted) {
     return { unparsedText: joinTexts([sourceText, tariffText]) };
   }
-  return { rules };
+  const rules = restriction && createKerbRules({ ...restriction, price });
+  return rules ? { rules } : { unparsedText: sourceText ?? EMPTY_RECORD_TEXT };
 }
 
 function listHours(rules) {
@@ -62,6 +59,7 @@ function listHours(rules) {
  * @param {object} record
  * @param {import('../parsers/restriction.js').Restriction | null} record.restriction Null if unparsed.
  * @param {string | null} record.tariffText
+ * @param {string | null} record.paymentCode
  * @param {string | null} record.sourceText
  * @returns {KerbInterpretation}
  */
@@ -73,6 +71,7 @@ export function interpretKerbRecord(record) {
     confidence: unparsedText ? 'low' : 'high',
     hours: unparsedText ? null : listHours(rules),
     rules: hasEventDays ? [...rules, createUnknownRule('event_day')] : rules,
+    payment_code: record.paymentCode,
     source_text: formatSourceText(record.sourceText),
     unparsed_text: formatSourceText(unparsedText),
   };

@@ -1,9 +1,9 @@
 import { hasEventMention } from '../parsers/eventDays.js';
 import { classifyUses } from '../parsers/kerbRules.js';
 import { normalisePermitCodes } from '../parsers/permitCodes.js';
-import { parseRestriction } from '../parsers/restriction.js';
+import { listMentionedUses, parseRestriction } from '../parsers/restriction.js';
 import { toWeekMask } from '../parsers/week.js';
-import { joinTexts, readCount, readRequiredText, readText, readValidity } from './fields.js';
+import { joinTexts, readCount, readDate, readRequiredText, readText } from './fields.js';
 import { interpretKerbRecord } from './kerbRecord.js';
 
 /** GML omits a null field, so only the fields that every order fills are required. */
@@ -18,8 +18,10 @@ function hasConflictingHours(restrictions) {
   return otherMasks.some((mask) => mask !== firstMask);
 }
 
+const isPayOrPermit = (uses) => classifyUses(uses)?.kind === 'paid' && uses.includes('permit');
+
 /** `restriction` is the full text. The type and times fill in what it omits, and must not contradict it. */
-function parseOrderTexts({ restrictionText, typeText, timesText }) {
+function parseOrderTexts({ restrictionText, typeText, timesText }, zoneCode) {
   const restriction = parseRestriction(restrictionText ?? '');
   const times = parseRestriction(timesText ?? '');
   // Each council names its own order types, so an unparsed type is no error.
@@ -29,9 +31,10 @@ function parseOrderTexts({ restrictionText, typeText, timesText }) {
   }
   const parts = [restriction, times, type].filter(Boolean);
   const findValue = (property) => parts.find((part) => part[property] !== null)?.[property] ?? null;
-  const uses = parts.flatMap((part) => part.uses);
-  // The type may make the text stricter, but may not open a permit bay to anyone who pays.
-  if (classifyUses(restriction.uses)?.kind === 'permit' && classifyUses(uses)?.kind === 'paid') {
+  // The words of an unparsed type can make a use stricter, but cannot establish one.
+  const mentionedUses = !type && restriction.uses.length > 0 ? listMentionedUses(typeText) : [];
+  const uses = [...parts.flatMap((part) => part.uses), ...mentionedUses];
+  if (restriction.uses.length > 0 && isPayOrPermit(uses) && !isPayOrPermit(restriction.uses)) {
     return null;
   }
   return {
@@ -39,7 +42,7 @@ function parseOrderTexts({ restrictionText, typeText, timesText }) {
     hours: findValue('hours'),
     max_stay_min: findValue('max_stay_min'),
     no_return_min: findValue('no_return_min'),
-    permit_zone: findValue('permit_zone'),
+    permit_zone: findValue('permit_zone') ?? (uses.includes('permit') ? zoneCode : null),
   };
 }
 
@@ -78,13 +81,17 @@ export function mapOrder(properties) {
   };
   const zoneCode = normalisePermitCodes(readText(properties, 'zone_code'));
   const paymentCode = readText(properties, 'pbp_code');
-  const { valid_from, valid_to } = readValidity(properties, 'date_from', 'date_to');
-  const validity = { valid_from, valid_to: valid_to === NO_END_DATE ? null : valid_to };
+  const endDate = readDate(properties, 'date_to');
+  const validity = {
+    valid_from: readDate(properties, 'date_from'),
+    valid_to: endDate === NO_END_DATE ? null : endDate,
+  };
 
-  const restriction = parseOrderTexts(texts);
+  const restriction = parseOrderTexts(texts, zoneCode);
   const interpretation = interpretKerbRecord({
-    restriction: restriction && { ...restriction, permit_zone: restriction.permit_zone ?? zoneCode },
+    restriction,
     tariffText: readText(properties, 'tariff'),
+    paymentCode: paymentCode === NO_PAYMENT_CODE ? null : paymentCode,
     sourceText: buildSourceText(texts, restriction),
   });
   return {
@@ -92,7 +99,6 @@ export function mapOrder(properties) {
     street_name: formatStreetName(readText(properties, 'street_name')),
     zone_code: zoneCode,
     space_count: readCount(properties, 'no_of_spaces'),
-    payment_code: paymentCode === NO_PAYMENT_CODE ? null : paymentCode,
     last_verified: null,
     ...interpretation,
     rules: interpretation.rules.map((rule) => ({ ...rule, ...validity })),

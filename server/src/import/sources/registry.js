@@ -4,9 +4,10 @@ import { COUNCILS, OPEN_GOVERNMENT_LICENCE } from './councils.js';
 /**
  * @typedef {object} Download
  * @property {string} path The target, relative to the data directory. It is also the manifest's key.
- * @property {'arcgis' | 'socrata' | 'wfs' | 'pbf' | 'zip'} protocol
+ * @property {'arcgis' | 'socrata' | 'wfs' | 'file' | 'zip'} protocol
  * @property {string} url
  * @property {string} [boroughId]
+ * @property {boolean} [hasAllStreets] The file completes every borough's street network.
  * @property {string} [where] ArcGIS only. An SQL filter.
  * @property {Record<string, string>} [renamedFields] ArcGIS only. New field names by the service's names.
  * @property {RegExp} [entryPattern] Zip only. Selects the entries to extract.
@@ -43,7 +44,8 @@ const LONDON_SOURCES = {
     },
     download: {
       path: 'osm/greater-london.osm.pbf',
-      protocol: 'pbf',
+      protocol: 'file',
+      hasAllStreets: true,
       url: 'https://download.geofabrik.de/europe/united-kingdom/england/greater-london-latest.osm.pbf',
     },
   },
