@@ -1,0 +1,55 @@
+import { findNearestPoint } from '../utils/geometry';
+import { createEvaluator } from './evaluator';
+
+export const NEARBY_RADIUS_METRES = 400;
+const MAX_RESULT_COUNT = 20;
+
+/**
+ * @typedef {object} NearbyResult
+ * @property {import('../services/apiTypes').Segment} segment
+ * @property {import('./evaluator').Evaluation} evaluation
+ * @property {number} distanceMetres In a straight line.
+ */
+
+function getGroupKey({ segment, evaluation }) {
+  const { rule, maxStayMinutes } = evaluation.period;
+  return [
+    segment.street_name,
+    evaluation.status,
+    rule?.kind,
+    rule?.price_per_hour_pence,
+    maxStayMinutes,
+  ].join();
+}
+
+/**
+ * Lists the segments nearest to `origin` whose status passes a filter. Of the segments on one street
+ * with the same terms, only the nearest is listed.
+ * @param {import('../services/apiTypes').Segment[]} segments
+ * @param {object} options
+ * @param {import('../utils/geometry').LatLng} options.origin
+ * @param {import('./evaluator').ParkingQuery} options.query
+ * @param {(status: import('./ruleKinds').Status) => boolean} options.isStatusIncluded
+ * @returns {NearbyResult[]}
+ */
+export function findNearbySegments(segments, { origin, query, isStatusIncluded }) {
+  const evaluateSegment = createEvaluator(query);
+  const candidates = segments
+    .filter((segment) => !segment.has_kerb_data && isStatusIncluded(evaluateSegment(segment).status))
+    .map((segment) => ({
+      segment,
+      evaluation: evaluateSegment(segment),
+      distanceMetres: findNearestPoint(segment.geometry, origin).distanceMetres,
+    }))
+    .filter(({ distanceMetres }) => distanceMetres <= NEARBY_RADIUS_METRES)
+    .sort((first, second) => first.distanceMetres - second.distanceMetres);
+
+  const nearestByGroup = new Map();
+  for (const candidate of candidates) {
+    const groupKey = getGroupKey(candidate);
+    if (!nearestByGroup.has(groupKey)) {
+      nearestByGroup.set(groupKey, candidate);
+    }
+  }
+  return [...nearestByGroup.values()].slice(0, MAX_RESULT_COUNT);
+}
