@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/**
+ * Has a screen reader speak `message` when it appears or changes.
+ * @param {string | null | undefined} message
+ * @returns {void}
+ */
+export function useAnnouncement(message) {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}
