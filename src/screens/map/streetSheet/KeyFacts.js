@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { RADIUS } from '../../../theme/layout';
+import { useTheme } from '../../../theme/useTheme';
+import { CONFIDENCE_BADGES } from '../../../utils/confidenceText';
+import { formatTimeLimit } from '../../../utils/formatText';
+import { formatRulePrice } from '../../../utils/ruleText';
+
+function listFacts(segment, { status, rule, maxStayMinutes }) {
+  const facts = {
+    'Per hour': status === 'paid' && (formatRulePrice(rule) ?? 'See the sign'),
+    Cost: status === 'free' && 'No charge',
+    Permit: status === 'permit' && rule.permit_zone,
+    'Max stay': maxStayMinutes && formatTimeLimit(maxStayMinutes),
+    Confidence: CONFIDENCE_BADGES[segment.confidence].label,
+  };
+  return Object.entries(facts).filter(([, value]) => value);
+}
+
+/**
+ * The terms of the period that decides the status, as tiles.
+ * @param {{ segment: import('../../../services/apiTypes').Segment, period: import('../../../rules/timeline').Period }} props
+ */
+export function KeyFacts({ segment, period }) {
+  const { colours } = useTheme();
+  return (
+    <View style={styles.facts}>
+      {listFacts(segment, period).map(([name, value]) => (
+        <View key={name} accessible style={[styles.fact, { backgroundColor: colours.background }]}>
+          <AppText variant="detail" colour="secondary">
+            {name}
+          </AppText>
+          <AppText variant="bodyStrong">{value}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  fact: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: RADIUS.medium,
+  },
+});

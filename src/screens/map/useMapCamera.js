@@ -1,0 +1,72 @@
+import { useEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useDeviceLocation } from '../../context/DeviceLocationContext';
+import { toMapCoordinate } from '../../utils/geometry';
+import { CENTRAL_LONDON, isInLondon } from '../../utils/london';
+import { getCameraFromRegion } from '../../utils/viewport';
+
+/** @typedef {import('../../utils/viewport').Camera} Camera */
+
+export const DEFAULT_ZOOM = 17;
+const INITIAL_CAMERA = { centre: CENTRAL_LONDON, zoom: DEFAULT_ZOOM };
+const ANIMATION_DURATION_MS = 350;
+// On Android a change of mapPadding cancels a running animation, so the camera moves after it.
+const PADDING_DELAY_MS = 60;
+
+/**
+ * Tracks and moves the map's camera. It goes to the device's first position unless it has been moved before.
+ * @returns {{
+ *   camera: Camera,
+ *   moveCamera: (centre: Camera['centre'], zoom?: number) => void,
+ *   cameraProps: object,
+ * }} `cameraProps` are for the map.
+ */
+export function useMapCamera() {
+  const mapRef = useRef(null);
+  const { width } = useSafeAreaFrame();
+  const { position } = useDeviceLocation().location;
+  const isMotionReduced = useReducedMotion();
+  const [isMapReady, setIsMapReady] = useState(false);
+  const [hasPanned, setHasPanned] = useState(false);
+  const [camera, setCamera] = useState(INITIAL_CAMERA);
+  const [targetCamera, setTargetCamera] = useState(null);
+
+  function moveCamera(centre, zoom = DEFAULT_ZOOM) {
+    setTargetCamera({ centre, zoom });
+  }
+
+  if (!targetCamera && !hasPanned && position && isInLondon(position)) {
+    moveCamera(position);
+  }
+
+  useEffect(() => {
+    if (!isMapReady || !targetCamera) {
+      return undefined;
+    }
+    const mapCamera = { center: toMapCoordinate(targetCamera.centre), zoom: targetCamera.zoom };
+    const timer = setTimeout(() => {
+      if (isMotionReduced) {
+        mapRef.current.setCamera(mapCamera);
+      } else {
+        mapRef.current.animateCamera(mapCamera, { duration: ANIMATION_DURATION_MS });
+      }
+    }, PADDING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isMapReady, targetCamera, isMotionReduced]);
+
+  function trackRegion(region, details) {
+    setCamera(getCameraFromRegion(region, width));
+    if (details?.isGesture) {
+      setHasPanned(true);
+    }
+  }
+
+  const cameraProps = {
+    ref: mapRef,
+    initialCamera: INITIAL_CAMERA,
+    onMapReady: () => setIsMapReady(true),
+    onRegionChangeComplete: trackRegion,
+  };
+  return { camera, moveCamera, cameraProps };
+}
