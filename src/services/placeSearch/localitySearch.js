@@ -1,6 +1,6 @@
 import { getDistanceMetres } from '../../utils/geometry';
 import { readPosition } from './indexFormat';
-import { findWholeNames, selectCandidates } from './nameMatching';
+import { findWholeNames } from './nameMatching';
 import { rankEntries } from './nameRanking';
 import { isPostcodeQuery, searchPostcodes } from './postcodeSearch';
 
@@ -20,8 +20,7 @@ function findLocalities({ index, wordIndex }, terms, findMatches) {
   if (isPostcodeQuery(words)) {
     return searchPostcodes(index, words).slice(0, 1);
   }
-  const namedLocalities = findMatches(wordIndex, terms).filter(({ group }) => group.type !== 'street');
-  return selectCandidates(namedLocalities, terms);
+  return findMatches(wordIndex, terms).filter(({ group }) => group.type !== 'street');
 }
 
 function filterByLocality(index, entries, localities) {
@@ -55,7 +54,7 @@ export function searchWithinLocality(indexes, terms, findMatches) {
       continue;
     }
     const entries = findMatches(indexes.wordIndex, nameTerms);
-    const localEntries = filterByLocality(indexes.index, selectCandidates(entries, nameTerms), localities);
+    const localEntries = filterByLocality(indexes.index, entries, localities);
     if (localEntries.length > 0) {
       return rankEntries(indexes.index, localEntries, nameTerms, readPosition(indexes.index, localities[0]));
     }

@@ -22,32 +22,16 @@ function countEntries({ entriesByWord }, words) {
   return entryCount;
 }
 
-/** Every match holds the rarest term, so only that term's entries need checking. */
-function listRarestTermEntries(wordIndex, wordSets) {
-  const entryCounts = wordSets.map((words) => countEntries(wordIndex, words));
-  const rarestWords = wordSets[entryCounts.indexOf(Math.min(...entryCounts))];
-  return [].concat(...Array.from(rarestWords, (word) => wordIndex.entriesByWord.get(word)));
-}
-
-function hasEveryTerm({ words }, terms) {
-  return (
-    words.length >= terms.length &&
-    terms.every(({ matchingWords }) => words.some((word) => matchingWords.has(word)))
-  );
-}
-
-/**
- * Returns the entries whose name has a word for every term, in any order.
- * @param {import('./wordIndex').WordIndex} wordIndex
- * @param {Term[]} terms At least one.
- * @returns {NamedEntry[]}
- */
-export function findEntries(wordIndex, terms) {
-  const wordSets = terms.map(({ matchingWords }) => matchingWords);
-  const entries = listRarestTermEntries(wordIndex, wordSets);
-  return Array.from(
-    new Set(terms.length === 1 ? entries : entries.filter((entry) => hasEveryTerm(entry, terms))),
-  );
+/** Returns the entries with a word from every set. Starting from the rarest set leaves few entries to check. */
+function intersectEntries(wordIndex, wordSets) {
+  const entryCounts = wordSets.map((wordSet) => countEntries(wordIndex, wordSet));
+  const rarestSet = wordSets[entryCounts.indexOf(Math.min(...entryCounts))];
+  let entries = [].concat(...Array.from(rarestSet, (word) => wordIndex.entriesByWord.get(word)));
+  for (const otherSet of wordSets.filter((wordSet) => wordSet !== rarestSet)) {
+    const isInSet = (word) => otherSet.has(word);
+    entries = entries.filter(({ words }) => words.length >= wordSets.length && words.some(isInSet));
+  }
+  return entries;
 }
 
 /**
@@ -62,26 +46,12 @@ export function isWholeName({ words }, terms) {
   );
 }
 
-/**
- * Returns the entries whose whole name the terms spell.
- * @param {import('./wordIndex').WordIndex} wordIndex
- * @param {Term[]} terms At least one.
- * @returns {NamedEntry[]}
- */
-export function findWholeNames(wordIndex, terms) {
-  const wordSets = terms.map(({ spellings, matchingWords }) =>
-    spellings.filter((word) => matchingWords.has(word)),
-  );
-  const entries = listRarestTermEntries(wordIndex, wordSets);
-  return Array.from(new Set(entries.filter((entry) => isWholeName(entry, terms))));
-}
-
 function getTier(entry, terms) {
   const hasNoExtraWord = entry.words.length === terms.length;
-  if (hasNoExtraWord && isWholeName(entry, terms)) {
+  const isLeadingMatch = terms[0].matchingWords.has(entry.words[0]);
+  if (isLeadingMatch && hasNoExtraWord && isWholeName(entry, terms)) {
     return TIERS.wholeName;
   }
-  const isLeadingMatch = terms[0].matchingWords.has(entry.words[0]);
   if (entry.group.type !== 'street') {
     return isLeadingMatch ? TIERS.leadingLocality : TIERS.locality;
   }
@@ -91,16 +61,36 @@ function getTier(entry, terms) {
   return TIERS.street;
 }
 
-/**
- * Keeps the entries that can rank highest, judged by tests that are much cheaper than Fuse.
- * @param {NamedEntry[]} entries
- * @param {Term[]} terms
- * @returns {NamedEntry[]}
- */
-export function selectCandidates(entries, terms) {
+/** Keeps the distinct entries that can rank highest, judged by tests that are much cheaper than Fuse. */
+function selectCandidates(entries, terms) {
   const entriesByTier = Object.values(TIERS).map(() => []);
   for (const entry of entries) {
     entriesByTier[getTier(entry, terms)].push(entry);
   }
-  return [].concat(...entriesByTier).slice(0, MAX_CANDIDATE_COUNT);
+  return Array.from(new Set([].concat(...entriesByTier).slice(0, MAX_CANDIDATE_COUNT)));
+}
+
+/**
+ * Returns up to 150 entries whose name has a word for every term, in any order.
+ * @param {import('./wordIndex').WordIndex} wordIndex
+ * @param {Term[]} terms At least one.
+ * @returns {NamedEntry[]}
+ */
+export function findCandidates(wordIndex, terms) {
+  const wordSets = terms.map(({ matchingWords }) => matchingWords);
+  return selectCandidates(intersectEntries(wordIndex, wordSets), terms);
+}
+
+/**
+ * Returns up to 150 entries whose whole name the terms spell.
+ * @param {import('./wordIndex').WordIndex} wordIndex
+ * @param {Term[]} terms At least one.
+ * @returns {NamedEntry[]}
+ */
+export function findWholeNames(wordIndex, terms) {
+  const wordSets = terms.map(
+    ({ spellings, matchingWords }) => new Set(spellings.filter((word) => matchingWords.has(word))),
+  );
+  const entries = intersectEntries(wordIndex, wordSets).filter((entry) => isWholeName(entry, terms));
+  return selectCandidates(entries, terms);
 }

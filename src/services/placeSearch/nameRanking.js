@@ -2,7 +2,7 @@ import Fuse from 'fuse.js';
 import { getDistanceMetres } from '../../utils/geometry';
 import { CENTRAL_LONDON } from '../../utils/london';
 import { readPosition } from './indexFormat';
-import { isWholeName, selectCandidates } from './nameMatching';
+import { isWholeName } from './nameMatching';
 
 // The candidates match already, so Fuse only scores them: 0 is the same text and 1 is no likeness.
 const FUSE_OPTIONS = { threshold: 1, includeScore: true, ignoreFieldNorm: true, shouldSort: false };
@@ -32,13 +32,12 @@ function getScore(entry, terms, fuseScore) {
 /**
  * Orders matching entries, best first. Among places of one name, the most central is usually the best known.
  * @param {import('./indexFormat').PlaceIndex} index
- * @param {import('./wordIndex').NamedEntry[]} entries
+ * @param {import('./wordIndex').NamedEntry[]} candidates
  * @param {import('./queryTerms').Term[]} terms
  * @param {{ lat: number, lng: number }} [centre]
  * @returns {import('./wordIndex').NamedEntry[]}
  */
-export function rankEntries(index, entries, terms, centre = CENTRAL_LONDON) {
-  const candidates = selectCandidates(entries, terms);
+export function rankEntries(index, candidates, terms, centre = CENTRAL_LONDON) {
   const names = candidates.map((entry) => getComparableName(entry, terms));
   const pattern = terms.map(({ text }) => text).join(' ');
   return new Fuse(names, FUSE_OPTIONS)

@@ -1,5 +1,5 @@
 import { searchTrailingLocality, searchWithinLocality } from './localitySearch';
-import { findEntries, findWholeNames, isWholeName } from './nameMatching';
+import { findCandidates, findWholeNames, isWholeName } from './nameMatching';
 import { rankEntries } from './nameRanking';
 import { allowTypos, createTerm, listSpacingVariants } from './queryTerms';
 
@@ -10,7 +10,8 @@ const SEARCH_STAGES = [
   searchWithOtherSpacing,
   searchWithoutPostcodeLetters,
   searchWithTypos,
-  searchWithInexactLocality,
+  searchWithUnfinishedLocality,
+  searchWithLocalityAndTypos,
   searchTrailingLocality,
 ];
 const FILLER_WORDS = ['the', 'flat', 'in', 'near', 'uk', 'england', 'united', 'kingdom'];
@@ -28,7 +29,7 @@ function removeFillerTerms(terms) {
 }
 
 function searchByWords({ index, wordIndex }, terms) {
-  return rankEntries(index, findEntries(wordIndex, terms), terms);
+  return rankEntries(index, findCandidates(wordIndex, terms), terms);
 }
 
 function searchWholeNames({ index, wordIndex }, terms) {
@@ -49,7 +50,7 @@ function searchAsTyped(indexes, terms) {
 
 function searchWithOtherSpacing(indexes, terms) {
   const variant = listSpacingVariants(indexes.wordIndex, terms).find(
-    (variantTerms) => findEntries(indexes.wordIndex, variantTerms).length > 0,
+    (variantTerms) => findCandidates(indexes.wordIndex, variantTerms).length > 0,
   );
   return variant ? searchByWords(indexes, variant) : [];
 }
@@ -58,8 +59,12 @@ function searchWithTypos(indexes, terms) {
   return searchByWords(indexes, allowTypos(indexes.wordIndex, terms));
 }
 
-function searchWithInexactLocality(indexes, terms) {
-  return searchWithinLocality(indexes, allowTypos(indexes.wordIndex, terms), findEntries);
+function searchWithUnfinishedLocality(indexes, terms) {
+  return searchWithinLocality(indexes, terms, findCandidates);
+}
+
+function searchWithLocalityAndTypos(indexes, terms) {
+  return searchWithinLocality(indexes, allowTypos(indexes.wordIndex, terms), findCandidates);
 }
 
 /** Keeps the results of "murray street" on screen while "murray street nw" lacks its district number. */

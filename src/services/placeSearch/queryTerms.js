@@ -18,9 +18,11 @@ const SYNONYM_GROUPS = [
   ['ct', 'court'],
   ['dr', 'drive'],
   ['cres', 'crescent'],
+  ['gdn', 'garden'],
   ['gdns', 'gardens'],
   ['pk', 'park'],
   ['gt', 'great'],
+  ['jct', 'junction'],
   ['mt', 'mount'],
   ['stn', 'tube', 'station'],
 ];

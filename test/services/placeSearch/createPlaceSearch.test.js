@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import Fuse from 'fuse.js';
 import { createPlaceSearch } from '../../../src/services/placeSearch/createPlaceSearch';
 import { createIndex, createPlace, createSearch } from './placeFixtures';

@@ -10,6 +10,7 @@ const searchPlaces = createSearch([
   createPlace('district', 'SW19', WIMBLEDON),
   createPlace('street', 'High Street', BARNET),
   createPlace('street', 'High Street', WIMBLEDON),
+  createPlace('street', 'Hugh Street', BARNET),
   createPlace('street', 'Barnes Avenue', { boroughs: ['Richmond upon Thames'] }),
   createPlace('street', 'Abbey Road', { boroughs: ['Westminster', 'Camden'] }),
   createPlace('street', 'Church Road', { ...WIMBLEDON, district: 'SW19' }),
