@@ -2,7 +2,10 @@ openapi: 3.0.3
 info:
   title: Kerblight rules API
   version: 1.0.0
-  description: Parking rules for London streets. No call needs authentication. Errors are RFC 9457 problem JSON.
+  description: |
+    Parking rules for London streets. No call needs authentication. Errors are RFC 9457 problem JSON.
+    Segment and borough responses carry an ETag and are compressed with Brotli or gzip.
+    A rule's `id` is unique within its segment.
 servers:
   - url: /
 paths:

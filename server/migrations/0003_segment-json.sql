@@ -7,15 +7,18 @@ ALTER TABLE segments ADD COLUMN api_json text;
 ALTER TABLE segments SET (toast_tuple_target = 8160);
 
 -- to_json() of a row emits no whitespace and keeps the column order, unlike jsonb and json_build_object().
--- Properties that are unique to a segment are adjacent, which leaves longer repeats for the compressor.
+-- Properties that vary between neighbours are adjacent, which leaves longer repeats for the compressor.
 CREATE FUNCTION set_segment_api_json() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   coordinate_decimals CONSTANT integer := 6;
+  -- About 0.3 m. Coordinates compress badly, so vertices that do not change the drawn line are dropped.
+  tolerance_degrees CONSTANT float8 := 0.000003;
+  simplified_geometry CONSTANT geometry := ST_Simplify(NEW.geometry, tolerance_degrees, true);
 BEGIN
   WITH api_rule AS (
     SELECT
-      NEW.id || ':' || rule_number AS id,
       NEW.id AS segment_id,
+      rule_number::text AS id,
       rule -> 'kind' AS kind,
       rule -> 'subtype' AS subtype,
       ARRAY(SELECT jsonb_array_elements(rule -> 'days')) AS days,
@@ -33,7 +36,9 @@ BEGIN
   ),
   api_segment AS (
     SELECT
-      ST_AsGeoJSON(NEW.geometry, coordinate_decimals, options => 0)::json AS geometry,
+      ST_AsGeoJSON(simplified_geometry, coordinate_decimals, options => 0)::json AS geometry,
+      NEW.payment_code,
+      NEW.space_count,
       NEW.id,
       ARRAY(SELECT to_json(api_rule) FROM api_rule) AS rules,
       NEW.source_text,
@@ -44,9 +49,7 @@ BEGIN
       NEW.last_verified,
       NEW.sources,
       NEW.has_kerb_data,
-      NEW.street_name,
-      NEW.payment_code,
-      NEW.space_count
+      NEW.street_name
   )
   SELECT to_json(api_segment) INTO NEW.api_json FROM api_segment;
   RETURN NEW;

@@ -1,6 +1,5 @@
 import cors from 'cors';
 import express from 'express';
-import helmet from 'helmet';
 import { DEFAULT_API_CONFIG } from './config.js';
 import { handleError } from './middleware/errorHandler.js';
 import { createFloodLimit } from './middleware/floodLimit.js';
@@ -8,6 +7,7 @@ import { createJsonBodyParser } from './middleware/jsonBodyParser.js';
 import { createRequestLog } from './middleware/requestLog.js';
 import { createRequestValidator } from './middleware/requestValidator.js';
 import { createResponseCache } from './middleware/responseCache.js';
+import { createSecurityHeaders } from './middleware/securityHeaders.js';
 import { createBoroughsRouter } from './routes/boroughs.js';
 import { createHealthRouter } from './routes/health.js';
 import { createReportsRouter } from './routes/reports.js';
@@ -40,12 +40,11 @@ export function createApp({
   const responseCache = createResponseCache({ pool, maxBytes: cacheSizeMb * BYTES_PER_MB, versionTtlMs });
   const app = express();
   app.set('trust proxy', trustedProxyCount);
-  app.disable('x-powered-by');
   // Cached responses carry their own ETag, and no other response is reusable.
   app.disable('etag');
 
   app.use(createRequestLog(logger));
-  app.use(helmet());
+  app.use(createSecurityHeaders());
   // Any origin may call: the data is public and there are no credentials.
   app.use(
     cors({ methods: 'GET,POST', exposedHeaders: 'ETag,Retry-After', maxAge: PREFLIGHT_MAX_AGE_SECONDS }),

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
-// The default of 11 is meant for static files and takes most of a second on a dense tile.
+// As fast as gzip, and smaller. The default of 11 is meant for static files.
 const BROTLI_QUALITY = 4;
 
 // A proxy may reuse a response for 30 s. The app has its own cache and always revalidates.

@@ -3,10 +3,7 @@
 const SEGMENT_LIST_SQL = `
   SELECT
     (SELECT is_sample FROM dataset) AS is_sample,
-    coalesce(
-      string_agg(api_json, ',' ORDER BY source_text COLLATE "C", street_name COLLATE "C", id COLLATE "C"),
-      ''
-    ) AS segments_json
+    string_agg(api_json, ',' ORDER BY segment_type, source_text, zone_code, street_name, id) AS segments_json
   FROM segments
   WHERE ST_Intersects(geometry, ST_MakeEnvelope($1, $2, $3, $4, 4326))`;
 
@@ -18,5 +15,5 @@ const SEGMENT_LIST_SQL = `
  */
 export async function getSegmentListJson(pool, { west, south, east, north }) {
   const { rows } = await pool.query(SEGMENT_LIST_SQL, [west, south, east, north]);
-  return `{"segments":[${rows[0].segments_json}],"is_sample":${rows[0].is_sample}}`;
+  return `{"segments":[${rows[0].segments_json ?? ''}],"is_sample":${rows[0].is_sample}}`;
 }

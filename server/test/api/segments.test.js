@@ -43,8 +43,8 @@ test('returns every field of a segment, with ids on its rules', async (t) => {
       ],
     },
     rules: [
-      { id: 'bay-1:1', segment_id: 'bay-1', ...paidRule },
-      { id: 'bay-1:2', segment_id: 'bay-1', ...unknownRule },
+      { id: '1', segment_id: 'bay-1', ...paidRule },
+      { id: '2', segment_id: 'bay-1', ...unknownRule },
     ],
   };
   assert.deepEqual(await getTile(t), { segments: [expectedSegment], is_sample: false });
@@ -67,6 +67,20 @@ test('rounds coordinates to 6 decimals', async (t) => {
 
   assert.deepEqual(segments[0].geometry.coordinates[0], [-0.14, 51.540001]);
 });
+
+for (const [description, positions, expectedVertexCount] of [
+  ['drops a vertex that is 0.2 m off the line', '-0.14 51.54, -0.139 51.540002, -0.138 51.54', 2],
+  ['keeps a vertex that is 0.5 m off the line', '-0.14 51.54, -0.139 51.540005, -0.138 51.54', 3],
+  ['keeps a line that is 0.1 m long', '-0.14 51.54, -0.14 51.540001', 2],
+]) {
+  test(description, async (t) => {
+    await insertSegment(database.pool, { geometry: `SRID=4326;LINESTRING(${positions})` });
+
+    const { segments } = await getTile(t);
+
+    assert.equal(segments[0].geometry.coordinates.length, expectedVertexCount);
+  });
+}
 
 test('returns the current values of an updated row', async (t) => {
   await insertSegment(database.pool);
