@@ -24,5 +24,8 @@ const READERS = {
  */
 export async function countRecords(filePath, signal) {
   const records = await READERS[path.extname(filePath)](filePath);
-  return Readable.from(records).reduce((recordCount) => recordCount + 1, 0, { signal });
+  return Readable.from(records).reduce((recordCount) => {
+    signal.throwIfAborted();
+    return recordCount + 1;
+  }, 0);
 }

@@ -33,6 +33,7 @@ const DATE_FORMATS = [
   'yyyy MMMM d',
   'yyyyMMdd',
 ];
+const MAX_FIELD_LENGTH = 10_000;
 const MIN_YEAR = 1800;
 const MAX_QUOTED_LENGTH = 40;
 
@@ -56,10 +57,14 @@ const parseDate = memoiseParser((text) => {
  * @param {Properties} properties
  * @param {string} field
  * @returns {string | null}
+ * @throws {OperatorError} If the value is too long.
  */
 export function readText(properties, field) {
   const value = properties[field] ?? '';
   const rawText = typeof value === 'string' ? value : JSON.stringify(value);
+  if (rawText.length > MAX_FIELD_LENGTH) {
+    throw new OperatorError(`${field} exceeds the limit of ${MAX_FIELD_LENGTH} characters`);
+  }
   const text = rawText.replace(ENTITY, decodeEntity).replace(CONTROL_CHARACTER, ' ').trim();
   return NULL_TEXT.test(text) ? null : text;
 }

@@ -38,3 +38,10 @@ for (const [value, expectedText] of [
     assert.equal(readText({ name: value }, 'name'), expectedText);
   });
 }
+
+test('readText refuses a value over 10,000 characters', () => {
+  assert.throws(() => readText({ name: 'a'.repeat(10_001) }, 'name'), {
+    name: 'OperatorError',
+    message: 'name exceeds the limit of 10000 characters',
+  });
+});
