@@ -8,7 +8,8 @@ ALTER TABLE segments SET (toast_tuple_target = 8160);
 
 -- to_json() of a row emits no whitespace and keeps the column order, unlike jsonb and json_build_object().
 -- Properties that vary between neighbours are adjacent, which leaves longer repeats for the compressor.
-CREATE FUNCTION set_segment_api_json() RETURNS trigger LANGUAGE plpgsql AS $$
+-- pg_restore empties search_path, so the function keeps its own.
+CREATE FUNCTION set_segment_api_json() RETURNS trigger LANGUAGE plpgsql SET search_path FROM CURRENT AS $$
 DECLARE
   coordinate_decimals CONSTANT integer := 6;
   -- About 0.3 m. Coordinates compress badly, so vertices that do not change the drawn line are dropped.

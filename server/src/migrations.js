@@ -22,6 +22,16 @@ async function enablePostgis(client) {
   }
 }
 
+async function assertCanCreateTables(client) {
+  const { rows } = await client.query("SELECT has_schema_privilege('public', 'CREATE') AS has_privilege");
+  if (!rows[0].has_privilege) {
+    throw new OperatorError(
+      `User ${client.user} cannot create tables. ` +
+        `As a superuser, run: psql -d ${client.database} -c 'GRANT CREATE ON SCHEMA public TO "${client.user}"'`,
+    );
+  }
+}
+
 /**
  * Enables PostGIS and applies the pending migrations.
  * @param {import('pg').Pool} pool
@@ -31,6 +41,7 @@ export async function applyMigrations(pool) {
   const client = await pool.connect();
   try {
     await enablePostgis(client);
+    await assertCanCreateTables(client);
     const migrations = await runner({
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,

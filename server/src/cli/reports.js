@@ -45,7 +45,7 @@ async function markResolved(reportIds) {
 const command = new Command('reports').description("Triages drivers' reports.");
 
 command
-  .command('list', { isDefault: true })
+  .command('list')
   .description('Lists open reports, grouped by street.')
   .option(...BOROUGH_OPTION)
   .action(printReports);

@@ -16,7 +16,7 @@ function describeError(error) {
 }
 
 /**
- * Parses the process's arguments and runs the command. On failure, prints the cause and sets exit code 1.
+ * Parses the process's arguments and runs the command. On failure, prints the cause and exits with code 1.
  * @param {import('commander').Command} command
  * @returns {Promise<void>}
  */
@@ -24,8 +24,8 @@ export async function runCommand(command) {
   try {
     await command.parseAsync();
   } catch (error) {
-    console.error(describeError(error));
-    process.exitCode = 1;
+    // pg leaves its socket open if DATABASE_URL lacks a required password, which would keep the process alive.
+    process.stderr.write(`${describeError(error)}\n`, () => process.exit(1));
   }
 }
 

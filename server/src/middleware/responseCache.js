@@ -4,6 +4,7 @@ import { getDatasetVersion } from '../queries/dataset.js';
 
 // An allowance for an entry's objects and ETag, so that empty responses also count against the limit.
 const ENTRY_OVERHEAD_BYTES = 1024;
+const VERSION_TIMEOUT_MS = 1000;
 
 /**
  * @typedef {object} ResponseCache
@@ -24,8 +25,9 @@ export function createResponseCache({ pool, maxBytes, versionTtlMs }) {
   const versions = new LRUCache({
     max: 1,
     ttl: versionTtlMs,
-    // Keeps cached responses available during a database outage.
+    // These two keep cached responses available while the database is down or slow.
     allowStaleOnFetchRejection: true,
+    staleFetchTimeout: VERSION_TIMEOUT_MS,
     fetchMethod: () => getDatasetVersion(pool),
   });
 

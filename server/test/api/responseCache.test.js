@@ -4,9 +4,11 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { runInTransaction } from '../../src/database.js';
 import { countStatuses, setUpDatabase, startApi } from '../support/api.js';
 import { insertSegment, TILE_PATH } from '../support/fixtures.js';
+import { lockTable } from '../support/tableLock.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const VERSION_TTL_MS = 1;
+const APP_TIMEOUT_MS = 10_000;
 const TEN_KB_IN_MB = 0.01;
 
 const database = setUpDatabase();
@@ -85,6 +87,16 @@ test('keeps the ETag of a tile that an import rewrites unchanged', async (t) => 
   await waitForVersionExpiry();
 
   await api.get(TILE_PATH).set('If-None-Match', headers.etag).expect(304);
+});
+
+test('serves a cached tile while the dataset version query is blocked', async (t) => {
+  const api = await startApi(t, { pool: database.pool, versionTtlMs: VERSION_TTL_MS });
+  await api.get(TILE_PATH);
+  await waitForVersionExpiry();
+  const lock = await lockTable(database.pool, 'dataset');
+  t.after(lock.release);
+
+  await api.get(TILE_PATH).timeout(APP_TIMEOUT_MS).expect(200);
 });
 
 test('evicts the oldest entries when boxes with empty responses fill the cache', async (t) => {

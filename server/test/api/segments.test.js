@@ -106,6 +106,15 @@ for (const [description, geometry, expectedCount] of [
   });
 }
 
+test('serialises a row under the empty search_path that pg_restore sets', async (t) => {
+  await insertSegment(database.pool);
+  await database.pool.query("SET LOCAL search_path = ''; UPDATE public.segments SET space_count = 4");
+
+  const { segments } = await getTile(t);
+
+  assert.equal(segments[0].space_count, 4);
+});
+
 test('marks sample data', async (t) => {
   await database.pool.query('UPDATE dataset SET is_sample = true');
 

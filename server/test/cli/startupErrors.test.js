@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import net from 'node:net';
 import { test } from 'node:test';
 import { applyMigrations } from '../../src/migrations.js';
 import { setUpDatabase, startApi } from '../support/api.js';
@@ -59,6 +61,19 @@ test('explains a database that is down, without printing credentials', async (t)
   );
 });
 
+test('exits if DATABASE_URL lacks the password that the server asks for', { timeout: 60_000 }, async (t) => {
+  const saslMessages = ['R\0\0\0\x17\0\0\0\x0aSCRAM-SHA-256\0\0', 'R\0\0\0\x0b\0\0\0\x0br=a'];
+  const server = net.createServer((socket) => {
+    socket.on('data', () => socket.write(saslMessages.shift() ?? ''));
+    t.after(() => socket.destroy());
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => server.close());
+  const environment = { DATABASE_URL: `postgres://driver@127.0.0.1:${server.address().port}/parking` };
+
+  await assertFailsWithOneLine(MIGRATE_SCRIPT, environment, /^Cannot connect .*SASL.*password/);
+});
+
 test('explains an occupied PORT', async (t) => {
   const api = await startApi(t, { pool: database.pool });
 
@@ -101,6 +116,16 @@ for (const [code, message, expectedMessage] of [
     });
   });
 }
+
+test('explains a user who cannot create tables', async () => {
+  const query = async () => ({ rows: [{ has_privilege: false }] });
+  const client = { database: 'parking', user: 'api', query, release: () => {} };
+
+  await assert.rejects(applyMigrations({ connect: () => client }), {
+    name: 'OperatorError',
+    message: /^User api cannot create tables.*-d parking -c 'GRANT CREATE ON SCHEMA public TO "api"'$/,
+  });
+});
 
 test('migrate changes nothing in a migrated database', async () => {
   const result = await runScript([MIGRATE_SCRIPT], { DATABASE_URL: database.url });
