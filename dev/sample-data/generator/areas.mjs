@@ -8,10 +8,10 @@ export const WESTMINSTER = {
   postcodeSector: 'WC2N 9',
   bounds: [-620, -520, 480, 660],
   zones: [
-    { code: 'A', name: 'Aldermere', hours: 'Mon-Fri 8.30am-6.30pm', bounds: [-620, -128, 480, 140] },
-    { code: 'B', name: 'Belcourt', hours: 'Mon-Fri 10am-12pm', bounds: [-620, -440, 480, -128] },
-    { code: 'M', name: 'Marlstone', hours: 'Mon-Fri 10am-11am and 3pm-4pm', bounds: [60, 140, 480, 440] },
-    { code: 'T', name: 'Thornleigh', hours: 'Mon-Sat 8.30am-6.30pm', bounds: [-620, 140, 60, 440] },
+    { code: 'A', name: 'Aldermere', hours: 'Mon-Fri 8.30am-6.30pm', bounds: [-620, -138, 480, 148] },
+    { code: 'B', name: 'Belcourt', hours: 'Mon-Fri 10am-12pm', bounds: [-620, -440, 480, -138] },
+    { code: 'M', name: 'Marlstone', hours: 'Mon-Fri 10am-11am and 3pm-4pm', bounds: [60, 148, 480, 440] },
+    { code: 'T', name: 'Thornleigh', hours: 'Mon-Sat 8.30am-6.30pm', bounds: [-620, 148, 60, 440] },
     {
       code: 'P',
       name: 'Pavilion',

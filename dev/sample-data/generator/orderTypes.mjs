@@ -87,6 +87,7 @@ export const KERB_PATTERNS = {
     permit permit permit permit disabled permit permit permit permit permit shared permit permit permit
     permit singleYellow permit permit permit permit disabled permit permit permit ev permit permit permit
     permit permit free permit permit permit personalised permit permit permit permit permit permit
+    permit permit disabled permit permit permit permit free permit permit permit permit permit permit
   `),
   mixed: parsePattern(`
     permit shared permit disabled permit free permit permitEv permit permit carClub permit shared permit
