@@ -12,12 +12,13 @@ const ENVIRONMENT = {
   ...process.env,
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-function runNpx(npxArguments, stdoutMode) {
+function runNpx(npxArguments, stdoutMode, environment) {
   const { error, status, stdout } = spawnSync('npx', ['--no', ...npxArguments], {
     cwd: ROOT_DIRECTORY,
-    env: ENVIRONMENT,
+    env: { ...ENVIRONMENT, ...environment },
     stdio: ['ignore', stdoutMode, 'inherit'],
   });
   if (error) {
@@ -39,7 +40,8 @@ function readJsonOutput(npxArguments) {
  * @returns {string[]} The `sources` of its source maps.
  */
 export function listBundleSources(platform) {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'kerblight-export-'));
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'kerblight-export-'));
+  const outputDirectory = path.join(temporaryDirectory, 'output');
   const options = ['--platform', platform, '--source-maps', '--output-dir', outputDirectory];
   // Hermes ships no compiler for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') {
@@ -47,12 +49,13 @@ export function listBundleSources(platform) {
   }
 
   try {
-    runNpx(['expo', 'export', ...options], 'inherit');
+    // Metro's cache, in TMPDIR, keeps the inlined EXPO_PUBLIC_API_URL. A later release must not reuse it.
+    runNpx(['expo', 'export', ...options], 'inherit', { TMPDIR: temporaryDirectory });
     return readdirSync(outputDirectory, { recursive: true })
       .filter((fileName) => fileName.endsWith('.map'))
       .flatMap((fileName) => JSON.parse(readFileSync(path.join(outputDirectory, fileName), 'utf8')).sources);
   } finally {
-    rmSync(outputDirectory, { recursive: true, force: true });
+    rmSync(temporaryDirectory, { recursive: true, force: true });
   }
 }
 
