@@ -1,5 +1,4 @@
-import { startOfMinute } from 'date-fns/startOfMinute';
-import { MINUTE_MS, WEEK_MS } from './londonTime';
+import { MINUTE_MS, truncateToMinute, WEEK_MS } from './londonTime';
 import { findMaxStayExpiry } from './maxStay';
 import { isParkingAllowed } from './ruleKinds';
 import { buildTimeline } from './timeline';
@@ -38,8 +37,11 @@ function findTransitionDeadline(periods) {
  * @returns {Deadline | null}
  */
 export function getParkingDeadline(segment, parkedAt, now = parkedAt, permits) {
+  const startAt = truncateToMinute(parkedAt);
   const endAt = new Date(Math.max(now, parkedAt) + WEEK_MS + MINUTE_MS);
-  const periods = buildTimeline(segment, { startAt: startOfMinute(parkedAt), endAt }, { now, permits });
+  // A record that turns 12 months old while the car is parked must not cancel the reminder.
+  const assessedAt = new Date(Math.min(now, parkedAt));
+  const periods = buildTimeline(segment, { startAt, endAt }, { now: assessedAt, permits });
 
   const transition = findTransitionDeadline(periods);
   const expiry = findMaxStayExpiry(periods);

@@ -1,3 +1,4 @@
+import { getRuleSetKey } from './ruleSetKey';
 import { FREE_SOON_THRESHOLD_MS, getSegmentStatus } from './status';
 import { getStayStatus } from './stay';
 
@@ -13,18 +14,14 @@ import { getStayStatus } from './stay';
 
 /** @typedef {Pick<import('./status').StatusResult, 'status' | 'colour' | 'period'>} Evaluation */
 
-const ruleSetKeys = new WeakMap();
-
-// Holds every field that buildTimeline reads, so segments with equal keys have equal timelines.
-function getRuleSetKey(segment) {
-  let key = ruleSetKeys.get(segment);
-  if (key === undefined) {
-    const rules = segment.rules.map(({ id, segment_id, ...fields }) => fields);
-    const { borough_id, segment_type, confidence, last_verified } = segment;
-    key = JSON.stringify([borough_id, segment_type, confidence, last_verified, rules]);
-    ruleSetKeys.set(segment, key);
-  }
-  return key;
+// Compares every field of a segment that buildTimeline reads, other than `rules`.
+function hasSameRuleContext(first, second) {
+  return (
+    first.borough_id === second.borough_id &&
+    first.segment_type === second.segment_type &&
+    first.confidence === second.confidence &&
+    first.last_verified === second.last_verified
+  );
 }
 
 function evaluateRuleSet(segment, { now, stay, permits }) {
@@ -35,19 +32,19 @@ function evaluateRuleSet(segment, { now, stay, permits }) {
 }
 
 /**
- * Returns a function that evaluates many segments for one query, each distinct rule set once.
+ * Returns a function that evaluates many segments for one query. Equal rule sets share one evaluation.
  * @param {ParkingQuery} query
  * @returns {(segment: Segment) => Evaluation}
  */
 export function createEvaluator(query) {
-  const evaluations = new Map();
+  const entriesByRuleSet = new Map();
   return function evaluateSegment(segment) {
-    const key = getRuleSetKey(segment);
-    let evaluation = evaluations.get(key);
-    if (evaluation === undefined) {
-      evaluation = evaluateRuleSet(segment, query);
-      evaluations.set(key, evaluation);
+    const key = getRuleSetKey(segment.rules);
+    let entry = entriesByRuleSet.get(key);
+    if (entry === undefined || !hasSameRuleContext(entry.segment, segment)) {
+      entry = { segment, evaluation: evaluateRuleSet(segment, query) };
+      entriesByRuleSet.set(key, entry);
     }
-    return evaluation;
+    return entry.evaluation;
   };
 }

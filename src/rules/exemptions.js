@@ -11,6 +11,9 @@
 /** @type {Permits} */
 export const NO_PERMITS = { resident_permits: [], has_blue_badge: false, has_electric_vehicle: false };
 
+// A subtype from a newer server may narrow who can park, so only these grant an exemption.
+const EXEMPTING_SUBTYPES = [null, 'permit_only'];
+
 function findResidentPermit(segment, rule, permits) {
   return permits.resident_permits.find(
     (permit) =>
@@ -35,7 +38,7 @@ function canUseEvBay(segment, rule, permits) {
  * @returns {Exemption | null}
  */
 export function findExemption(segment, rule, permits) {
-  if (segment.segment_type !== 'bay' || rule.subtype === 'zone') {
+  if (segment.segment_type !== 'bay' || !EXEMPTING_SUBTYPES.includes(rule.subtype)) {
     return null;
   }
   switch (rule.kind) {

@@ -34,6 +34,16 @@ function getOffsetMs(timeMs) {
 }
 
 /**
+ * Drops the seconds. date-fns's startOfMinute goes through the device's wall clock, so it is an hour
+ * early during the hour that repeats in autumn.
+ * @param {Date} time
+ * @returns {Date}
+ */
+export function truncateToMinute(time) {
+  return new Date(Math.floor(time.getTime() / MINUTE_MS) * MINUTE_MS);
+}
+
+/**
  * @param {number} dayNumber
  * @returns {LondonDay}
  */

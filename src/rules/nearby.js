@@ -1,5 +1,6 @@
 import { findNearestPoint } from '../utils/geometry';
 import { createEvaluator } from './evaluator';
+import { getRuleSetKey } from './ruleSetKey';
 
 export const NEARBY_RADIUS_METRES = 400;
 const MAX_RESULT_COUNT = 20;
@@ -12,19 +13,12 @@ const MAX_RESULT_COUNT = 20;
  */
 
 function getGroupKey({ segment, evaluation }) {
-  const { rule, maxStayMinutes } = evaluation.period;
-  return [
-    segment.street_name,
-    evaluation.status,
-    rule?.kind,
-    rule?.price_per_hour_pence,
-    maxStayMinutes,
-  ].join();
+  return [segment.street_name, evaluation.status, getRuleSetKey(segment.rules)].join();
 }
 
 /**
  * Lists the segments nearest to `origin` whose status passes a filter. Of the segments on one street
- * with the same terms, only the nearest is listed.
+ * with the same rules, only the nearest is listed.
  * @param {import('../services/apiTypes').Segment[]} segments
  * @param {object} options
  * @param {import('../utils/geometry').LatLng} options.origin
@@ -50,6 +44,9 @@ export function findNearbySegments(segments, { origin, query, isStatusIncluded }
     if (!nearestByGroup.has(groupKey)) {
       nearestByGroup.set(groupKey, candidate);
     }
+    if (nearestByGroup.size === MAX_RESULT_COUNT) {
+      break;
+    }
   }
-  return [...nearestByGroup.values()].slice(0, MAX_RESULT_COUNT);
+  return [...nearestByGroup.values()];
 }

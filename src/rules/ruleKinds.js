@@ -6,21 +6,24 @@
  * @type {Record<import('../services/apiTypes').Rule['kind'], { precedence: number, status: Status }>}
  */
 export const RULE_KINDS = {
-  double_yellow: { precedence: 10, status: 'restricted' },
-  no_stopping: { precedence: 10, status: 'restricted' },
-  reserved: { precedence: 9, status: 'restricted' },
-  loading: { precedence: 8, status: 'restricted' },
-  disabled: { precedence: 7, status: 'disabled' },
-  ev: { precedence: 6, status: 'ev' },
-  permit: { precedence: 5, status: 'permit' },
-  single_yellow: { precedence: 4, status: 'restricted' },
-  paid: { precedence: 3, status: 'paid' },
+  double_yellow: { precedence: 11, status: 'restricted' },
+  no_stopping: { precedence: 11, status: 'restricted' },
+  reserved: { precedence: 10, status: 'restricted' },
+  loading: { precedence: 9, status: 'restricted' },
+  disabled: { precedence: 8, status: 'disabled' },
+  ev: { precedence: 7, status: 'ev' },
+  permit: { precedence: 6, status: 'permit' },
+  single_yellow: { precedence: 5, status: 'restricted' },
+  paid: { precedence: 4, status: 'paid' },
   unknown: { precedence: 1, status: 'unknown' },
   free: { precedence: 0, status: 'free' },
 };
 
 /** Replaces the kind of a rule from which the driver is exempt. It outranks `unknown` and nothing stricter. */
 export const EXEMPT_KIND = { precedence: 2, status: 'free' };
+
+/** Replaces the kind of an `unknown` rule of subtype `withdrawn`. No permit holds in a bay that may be gone. */
+export const WITHDRAWN_KIND = { precedence: 3, status: 'unknown' };
 
 /** @type {Record<Status, StatusColour>} */
 export const STATUS_COLOURS = {

@@ -1,7 +1,7 @@
 import { isTrusted } from './confidence';
 import { findExemption, NO_PERMITS } from './exemptions';
-import { HOUR_MS, MINUTE_MS, splitByLondonDay } from './londonTime';
-import { EXEMPT_KIND, RULE_KINDS } from './ruleKinds';
+import { getDayByNumber, HOUR_MS, MINUTE_MS, splitByLondonDay } from './londonTime';
+import { EXEMPT_KIND, RULE_KINDS, WITHDRAWN_KIND } from './ruleKinds';
 
 /** @typedef {import('../services/apiTypes').Rule} Rule */
 
@@ -17,7 +17,7 @@ import { EXEMPT_KIND, RULE_KINDS } from './ruleKinds';
  */
 
 const NO_ACTIVE_RULE = { precedence: -1, status: 'free', rule: null, exemption: null };
-const NO_VALID_RULE = { ...NO_ACTIVE_RULE, status: 'unknown' };
+const NO_VALID_RULE = { ...NO_ACTIVE_RULE, ...RULE_KINDS.unknown };
 
 function parseTimeOfDayMs(time) {
   return Number(time.slice(0, 2)) * HOUR_MS + Number(time.slice(3)) * MINUTE_MS;
@@ -25,7 +25,8 @@ function parseTimeOfDayMs(time) {
 
 function compileRule(segment, rule, permits) {
   const exemption = findExemption(segment, rule, permits);
-  const { precedence, status } = exemption ? EXEMPT_KIND : RULE_KINDS[rule.kind];
+  const kind = rule.subtype === 'withdrawn' ? WITHDRAWN_KIND : RULE_KINDS[rule.kind];
+  const { precedence, status } = exemption ? EXEMPT_KIND : kind;
   // On a shared bay, the maximum stay applies only to those who pay.
   const isMaxStayLifted = exemption !== null && rule.kind === 'paid';
   return {
@@ -39,17 +40,22 @@ function compileRule(segment, rule, permits) {
   };
 }
 
-function isValidOn(rule, date) {
+function isValidOn(rule, { date }) {
   return (rule.valid_from ?? date) <= date && date <= (rule.valid_to ?? date);
 }
 
-function isActiveAt({ rule, fromMs, untilMs }, weekday, timeOfDayMs) {
-  const hasStartedToday = timeOfDayMs >= fromMs && rule.days.includes(weekday);
+// The hours after midnight apply if either date is valid, so a rule's last night runs to its end.
+function continuesFromPreviousDay(rule, day) {
+  const previousDay = getDayByNumber(day.dayNumber - 1);
+  return rule.days.includes(previousDay.weekday) && (isValidOn(rule, previousDay) || isValidOn(rule, day));
+}
+
+function isActiveAt({ rule, fromMs, untilMs }, day, timeOfDayMs) {
+  const hasStartedToday = timeOfDayMs >= fromMs && rule.days.includes(day.weekday) && isValidOn(rule, day);
   if (fromMs < untilMs) {
     return hasStartedToday && timeOfDayMs < untilMs;
   }
-  const previousWeekday = weekday === 1 ? 7 : weekday - 1;
-  return hasStartedToday || (timeOfDayMs < untilMs && rule.days.includes(previousWeekday));
+  return hasStartedToday || (timeOfDayMs < untilMs && continuesFromPreviousDay(rule, day));
 }
 
 function findNextBoundaryMs(compiledRules, timeOfDayMs) {
@@ -65,12 +71,12 @@ function findNextBoundaryMs(compiledRules, timeOfDayMs) {
   return boundaryMs;
 }
 
-function createPeriod(validRules, slice, startMs) {
+function createPeriod(compiledRules, defaultRule, slice, startMs) {
   const timeOfDayMs = startMs - slice.originMs;
-  let governing = validRules.length > 0 ? NO_ACTIVE_RULE : NO_VALID_RULE;
+  let governing = defaultRule;
   let maxStayMinutes = null;
-  for (const candidate of validRules) {
-    if (!isActiveAt(candidate, slice.day.weekday, timeOfDayMs)) {
+  for (const candidate of compiledRules) {
+    if (!isActiveAt(candidate, slice.day, timeOfDayMs)) {
       continue;
     }
     if (candidate.precedence > governing.precedence) {
@@ -80,7 +86,7 @@ function createPeriod(validRules, slice, startMs) {
       maxStayMinutes = Math.min(candidate.maxStayMinutes, maxStayMinutes ?? Infinity);
     }
   }
-  const endMs = Math.min(slice.endMs, slice.originMs + findNextBoundaryMs(validRules, timeOfDayMs));
+  const endMs = Math.min(slice.endMs, slice.originMs + findNextBoundaryMs(compiledRules, timeOfDayMs));
   const { status, rule, exemption } = governing;
   return { startMs, endMs, status, rule, exemption, maxStayMinutes };
 }
@@ -113,10 +119,10 @@ export function buildTimeline(segment, { startAt, endAt }, { now = startAt, perm
 
   const periods = [];
   for (const slice of splitByLondonDay(startAt.getTime(), endAt.getTime())) {
-    const validRules = compiledRules.filter(({ rule }) => isValidOn(rule, slice.day.date));
+    const defaultRule = rules.some((rule) => isValidOn(rule, slice.day)) ? NO_ACTIVE_RULE : NO_VALID_RULE;
     let timeMs = slice.startMs;
     while (timeMs < slice.endMs) {
-      const period = createPeriod(validRules, slice, timeMs);
+      const period = createPeriod(compiledRules, defaultRule, slice, timeMs);
       appendPeriod(periods, period);
       timeMs = period.endMs;
     }
