@@ -1,6 +1,7 @@
 import createClient from 'openapi-fetch';
 import { formatTileBbox } from '../utils/tiles';
-import { boroughListSchema, boroughSchema, segmentListSchema, streetListSchema } from './apiSchemas';
+import { boroughListSchema, boroughSchema, streetListSchema } from './apiSchemas';
+import { segmentListSchema } from './tileEncoding';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -19,11 +20,18 @@ const REQUEST_TIMEOUT_MS = 10_000;
  *   Rejects only if the report should be sent again.
  */
 
+// Aborting is not enough: on Android, Expo's fetch never settles the read of a body that is cut off.
 async function sendRequest(method, path, options) {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  let timer;
+  const timeout = new Promise((_resolve, reject) => {
+    timer = setTimeout(() => {
+      reject(new Error(`Request to ${path} timed out after ${REQUEST_TIMEOUT_MS} ms`));
+      controller.abort();
+    }, REQUEST_TIMEOUT_MS);
+  });
   try {
-    return await method(path, { ...options, signal: controller.signal });
+    return await Promise.race([method(path, { ...options, signal: controller.signal }), timeout]);
   } finally {
     clearTimeout(timer);
   }
@@ -36,18 +44,15 @@ function parseReply({ data, response }, schema) {
   return schema.parse(data);
 }
 
-function getReportOutcome({ data, response }, reportId) {
+function getReportOutcome({ data, error, response }, reportId) {
   if (response.ok && data?.id === reportId) {
     return 'sent';
   }
-  if (response.status === 429) {
-    return 'daily_limit';
-  }
   const isClientError = response.status >= 400 && response.status < 500 && response.status !== 408;
-  // HTML comes from a captive portal or a proxy, so it is no decision about the report.
-  const isHtml = response.headers.get('Content-Type')?.includes('html');
-  if (isClientError && !isHtml) {
-    return 'rejected';
+  // A body that is not JSON comes from a captive portal or a proxy, so it is no decision about the report.
+  const isFromIntermediary = typeof error === 'string' && error !== '';
+  if (isClientError && !isFromIntermediary) {
+    return response.status === 429 ? 'daily_limit' : 'rejected';
   }
   throw new Error(`API did not acknowledge report ${reportId}: status ${response.status}`);
 }

@@ -5,9 +5,17 @@ import { z } from 'zod';
 
 const dateSchema = z.string().regex(/^\d{4}-\d\d-\d\d$/);
 const timeSchema = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
-const positionSchema = z.tuple([z.number(), z.number()]);
 const nullableText = z.string().nullable();
 const nullableNumber = z.number().nullable();
+
+function isPosition(value) {
+  return Array.isArray(value) && Number.isFinite(value[0]) && Number.isFinite(value[1]);
+}
+
+// A reply holds thousands of positions, and a tuple schema would copy each of them.
+const positionListSchema = z.custom(
+  (value) => Array.isArray(value) && value.length >= 2 && value.every(isPosition),
+);
 
 // A rule's id and segment_id are dropped: nothing reads them, and without them equal rule sets are stored once.
 const ruleSchema = z.object({
@@ -30,7 +38,7 @@ export const segmentSchema = z.object({
   borough_id: z.string(),
   street_name: nullableText,
   segment_type: z.string(),
-  geometry: z.object({ coordinates: z.array(positionSchema).min(2) }),
+  geometry: z.object({ coordinates: positionListSchema }),
   zone_code: nullableText,
   confidence: z.enum(['high', 'medium', 'low', 'none']).catch('low'),
   last_verified: dateSchema,
@@ -41,8 +49,6 @@ export const segmentSchema = z.object({
   source_text: nullableText,
   rules: z.array(ruleSchema),
 });
-
-export const segmentListSchema = z.object({ segments: z.array(segmentSchema), is_sample: z.boolean() });
 
 export const boroughSchema = z.object({
   id: z.string(),
@@ -66,7 +72,7 @@ export const boroughSchema = z.object({
 
 const outlineSchema = z.object({
   type: z.literal('MultiPolygon'),
-  coordinates: z.array(z.array(z.array(positionSchema))),
+  coordinates: z.array(z.array(positionListSchema)),
 });
 
 export const boroughListSchema = z.object({

@@ -44,6 +44,9 @@ export function createReportQueue(api) {
   const enqueueStorageTask = createTaskQueue();
   const enqueueNetworkTask = createTaskQueue();
 
+  // Clearing local data unmounts every subscriber. The cleared reports must not be stored or sent afterwards.
+  const isDiscarded = () => !hasSubscribers();
+
   async function restoreReports() {
     publish(await readReports());
     await ensureInstallId();
@@ -72,8 +75,7 @@ export function createReportQueue(api) {
     const changes = outcome === 'sent' ? { state: 'sent' } : { state: 'failed', failure_reason: outcome };
     const settledReport = { ...report, ...changes };
     publish(getSnapshot().map((candidate) => (candidate.id === report.id ? settledReport : candidate)));
-    // With no subscriber the queue has been discarded, and storage may have been cleared since.
-    if (hasSubscribers()) {
+    if (!isDiscarded()) {
       await writeReport(settledReport);
     }
   }
@@ -81,6 +83,9 @@ export function createReportQueue(api) {
   async function flushReports() {
     const queuedReports = getSnapshot().filter((report) => report.state === 'queued');
     for (const report of queuedReports.reverse()) {
+      if (isDiscarded()) {
+        return;
+      }
       // A failure leaves the report queued in storage. Sending it again is safe: the API deduplicates by id.
       await sendReport(report).catch(() => {});
     }

@@ -39,6 +39,7 @@ export async function readReports() {
     .sort((first, second) => second.created_at.localeCompare(first.created_at));
 
   const expiredReports = reports.filter((report) => report.state !== 'queued').slice(MAX_HISTORY_COUNT);
-  await removeValues(expiredReports.map((report) => REPORT_KEY_PREFIX + report.id));
+  // A failed removal is repeated at the next launch, and must not hide the queued reports.
+  await removeValues(expiredReports.map((report) => REPORT_KEY_PREFIX + report.id)).catch(() => {});
   return reports.filter((report) => !expiredReports.includes(report));
 }

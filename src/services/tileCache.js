@@ -37,7 +37,8 @@ function runCacheTask(task) {
  * @returns {boolean} Whether the tile is too old to draw.
  */
 export function isTileExpired({ fetchedAtMs }, now) {
-  return now.getTime() - fetchedAtMs > WEEK_MS;
+  // A negative age means that the clock has been set back, which must not keep a tile indefinitely.
+  return Math.abs(now.getTime() - fetchedAtMs) > WEEK_MS;
 }
 
 function selectEntriesWithinBudget(entries) {
@@ -107,7 +108,7 @@ export function writeCachedTile(tileKey, { segments, fetchedAtMs, ...metadata })
     // Superseded rules must not outlive a write that fails or is skipped.
     await removeValues([TILE_KEY_PREFIX + tileKey]);
     const content = { ...metadata, columns: encodeSegments(segments) };
-    const byteCount = JSON.stringify(content).length;
+    const byteCount = new TextEncoder().encode(JSON.stringify(content)).length;
     if (byteCount <= MAX_TILE_BYTES) {
       await promoteEntry(index, { tileKey, byteCount, fetchedAtMs });
       await writeValue(TILE_KEY_PREFIX + tileKey, content);
