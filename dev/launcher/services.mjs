@@ -13,13 +13,13 @@ function getLanHost() {
   return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? 'localhost';
 }
 
-// Without EXPO_PUBLIC_API_URL, the app and the preview call the default port on the host that served them.
-async function getApiEnvironment(host, port) {
+// Without EXPO_PUBLIC_API_URL, the preview calls the default port on its own host.
+async function getApiEnvironment(port) {
   const { DEFAULT_API_CONFIG } = await loadServerConfig();
   if (process.env.EXPO_PUBLIC_API_URL || port === DEFAULT_API_CONFIG.port) {
     return {};
   }
-  return { EXPO_PUBLIC_API_URL: `http://${host}:${port}` };
+  return { EXPO_PUBLIC_API_URL: `http://localhost:${port}` };
 }
 
 async function listCommands(apiCommand, ports) {
@@ -31,15 +31,12 @@ async function listCommands(apiCommand, ports) {
       command: `npx expo start --port ${ports.expo}`,
       // Expo needs the terminal itself for its QR code and keyboard commands.
       raw: isInteractive,
-      env: {
-        ...(isInteractive ? OFFLINE_ENVIRONMENT : HEADLESS_ENVIRONMENT),
-        ...(await getApiEnvironment(getLanHost(), ports.api)),
-      },
+      env: isInteractive ? OFFLINE_ENVIRONMENT : HEADLESS_ENVIRONMENT,
     },
     {
       name: 'preview',
       command: `npx expo start dev/preview --port ${ports.preview}`,
-      env: { ...HEADLESS_ENVIRONMENT, ...(await getApiEnvironment('localhost', ports.api)) },
+      env: { ...HEADLESS_ENVIRONMENT, ...(await getApiEnvironment(ports.api)) },
     },
   ];
 }
@@ -50,7 +47,7 @@ async function printAddressesWhenReady(ports) {
 Kerblight is running. Ctrl-C stops it.
 
   Browser preview  http://localhost:${ports.preview}
-  Phone            exp://${getLanHost()}:${ports.expo} (see docs/phone-builds.md)
+  Expo             ${getLanHost()}:${ports.expo} (for a phone, see docs/phone-builds.md)
   API              http://localhost:${ports.api}/health
 `);
 }
