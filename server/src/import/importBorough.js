@@ -40,7 +40,7 @@ async function checkRecordCounts(client, { boroughId, dataDirectory, files, reco
     if (count < previousCount * MIN_RECORD_COUNT_RATIO) {
       throw new FileError(
         files.find((file) => file.datasetName === datasetName)?.filePath ?? dataDirectory,
-        `${count} ${datasetName} in ${boroughId} is under half of the previous ${previousCount}. ` +
+        `the count of ${datasetName} in ${boroughId} fell from ${previousCount} to ${count}, under half. ` +
           'If that is intended, import again with --force',
       );
     }

@@ -38,15 +38,16 @@ function centreOpenOutline(outline) {
     Boolean,
   );
   if (shifts.length === 0) {
-    return side;
+    return { line: side, halfDepthMetres: 0 };
   }
   const offsets = getOffsets(side);
-  return side.map((position, index) => {
+  const line = side.map((position, index) => {
     const fraction = offsets[index] / offsets.at(-1);
     return position.map(
       (value, axis) => value + shifts[0][axis] * (1 - fraction) + shifts.at(-1)[axis] * fraction,
     );
   });
+  return { line, halfDepthMetres: Math.max(...shifts.map((shift) => Math.hypot(...shift))) };
 }
 
 function findFarthestIndex(positions, origin) {
@@ -70,7 +71,7 @@ function openRing(ring) {
  * Returns the line along the middle of a bay that is drawn as a ring or as a three-sided outline.
  * A line without end edges is returned as it is.
  * @param {import('./plane.js').Line} outline Has no repeated consecutive positions.
- * @returns {import('./plane.js').Line}
+ * @returns {import('./kerbLines.js').KerbLine}
  */
 export function getCentreLine(outline) {
   const isRing = getDistance(outline[0], outline.at(-1)) === 0;

@@ -1,4 +1,27 @@
-import { getLength } from './plane.js';
+import { getLength, removeRepeatedPositions } from './plane.js';
+
+const SNAP_CELL_METRES = 0.3;
+const NEIGHBOUR_CELL_OFFSETS = [-1, 0, 1].flatMap((column) => [-1, 0, 1].map((row) => [column, row]));
+
+/** Gives ends that lie within about a cell of each other one position, since drawn strokes seldom meet exactly. */
+function snapEnds(strokes) {
+  const endsByCell = new Map();
+  const snapEnd = (end) => {
+    const getCellKey = (offsets) =>
+      String(end.map((value, axis) => Math.floor(value / SNAP_CELL_METRES) + offsets[axis]));
+    const ownKey = getCellKey([0, 0]);
+    if (!endsByCell.has(ownKey)) {
+      const freeKeys = NEIGHBOUR_CELL_OFFSETS.map(getCellKey).filter((key) => !endsByCell.has(key));
+      freeKeys.forEach((key) => endsByCell.set(key, end));
+    }
+    return endsByCell.get(ownKey);
+  };
+  return strokes
+    .map((stroke) =>
+      removeRepeatedPositions([snapEnd(stroke[0]), ...stroke.slice(1, -1), snapEnd(stroke.at(-1))]),
+    )
+    .filter((stroke) => stroke.length >= 2);
+}
 
 /** Maps each end position to the strokes that leave it, in the direction in which they leave. */
 function indexStrokesByStart(strokes) {
@@ -47,8 +70,9 @@ export function joinStrokes(strokes) {
     return strokes;
   }
   const isRing = (stroke) => String(stroke[0]) === String(stroke.at(-1));
-  const outlines = strokes.filter(isRing);
-  const strokesByStart = indexStrokesByStart(strokes.filter((stroke) => !isRing(stroke)));
+  const snappedStrokes = snapEnds(strokes);
+  const outlines = snappedStrokes.filter(isRing);
+  const strokesByStart = indexStrokesByStart(snappedStrokes.filter((stroke) => !isRing(stroke)));
 
   for (const startKey of strokesByStart.keys()) {
     // The position farthest from any start is one end of the group's longest path.

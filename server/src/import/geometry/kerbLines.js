@@ -1,12 +1,19 @@
 import { BRITISH_NATIONAL_GRID_SRID, WGS84_SRID } from '../readers/feature.js';
 import { getCentreLine } from './centreLine.js';
 import { joinStrokes } from './joinStrokes.js';
-import { getDistance, getLength } from './plane.js';
+import { getLength, removeRepeatedPositions } from './plane.js';
 
 // The degree's figures are for London's latitude.
 const METRES_PER_UNIT = { [WGS84_SRID]: [69_400, 111_250], [BRITISH_NATIONAL_GRID_SRID]: [1, 1] };
 // A loose stroke up to this length divides two spaces. A longer one is a separate stretch of the bay.
 const MAX_DIVIDER_LENGTH_METRES = 8;
+const MIN_LINE_LENGTH_METRES = 0.01;
+
+/**
+ * @typedef {object} KerbLine
+ * @property {number[][]} line
+ * @property {number} halfDepthMetres How far the bay extends to each side of `line`. Zero if unknown.
+ */
 
 function listStrokes(geometry) {
   switch (geometry.type) {
@@ -25,15 +32,12 @@ function listStrokes(geometry) {
   }
 }
 
-function removeRepeatedPositions(line) {
-  return line.filter((position, index) => index === 0 || getDistance(position, line[index - 1]) > 0);
-}
-
 function reduceOutlines(strokes) {
   return joinStrokes(strokes)
     .sort((first, second) => getLength(second) - getLength(first))
     .filter((outline, index) => index === 0 || getLength(outline) > MAX_DIVIDER_LENGTH_METRES)
-    .map(getCentreLine);
+    .map(getCentreLine)
+    .filter(({ line }) => getLength(line) >= MIN_LINE_LENGTH_METRES);
 }
 
 /**
@@ -41,7 +45,7 @@ function reduceOutlines(strokes) {
  * line along its middle. The line of a waiting restriction stays as drawn, since it may turn a street corner.
  * @param {import('geojson').Geometry} geometry
  * @param {{ srid: number, isBay: boolean }} options
- * @returns {number[][][]} Lines in the coordinate system of `geometry`. Empty if it has no length.
+ * @returns {KerbLine[]} In the coordinate system of `geometry`, a bay's largest first.
  */
 export function reduceToKerbLines(geometry, { srid, isBay }) {
   const [xScale, yScale] = METRES_PER_UNIT[srid];
@@ -49,6 +53,12 @@ export function reduceToKerbLines(geometry, { srid, isBay }) {
     .map((stroke) => removeRepeatedPositions(stroke.map(([x, y]) => [x * xScale, y * yScale])))
     .filter((stroke) => stroke.length >= 2);
 
-  const lines = isBay || geometry.type.endsWith('Polygon') ? reduceOutlines(strokes) : strokes;
-  return lines.map((line) => line.map(([x, y]) => [x / xScale, y / yScale]));
+  const isOutline = isBay || geometry.type.endsWith('Polygon');
+  const kerbLines = isOutline
+    ? reduceOutlines(strokes)
+    : strokes.map((line) => ({ line, halfDepthMetres: 0 }));
+  return kerbLines.map(({ line, halfDepthMetres }) => ({
+    line: line.map(([x, y]) => [x / xScale, y / yScale]),
+    halfDepthMetres,
+  }));
 }

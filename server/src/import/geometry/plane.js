@@ -43,3 +43,11 @@ export function getTurnDegrees(line, index) {
   );
   return Math.min(difference, 360 - difference);
 }
+
+/**
+ * @param {Line} line
+ * @returns {Line}
+ */
+export function removeRepeatedPositions(line) {
+  return line.filter((position, index) => index === 0 || getDistance(position, line[index - 1]) > 0);
+}

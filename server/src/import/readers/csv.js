@@ -8,6 +8,7 @@ import { checkFileSize } from './fileSize.js';
 const MAX_CSV_SIZE_MEGABYTES = 500;
 const MAX_ROW_SIZE_BYTES = 1_000_000;
 const MAX_HEADER_ROW_NUMBER = 10;
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /**
  * Yields each row of a CSV file as an array of fields.
@@ -35,6 +36,34 @@ export async function* readCsvRows(filePath, parserOptions) {
   }
 }
 
+function createRecord(filePath, header, row, location) {
+  if (row.length !== header.length) {
+    throw new FileError(
+      filePath,
+      `${location} has ${row.length} fields, but the header has ${header.length}`,
+    );
+  }
+  if (row.some((value) => value.includes(REPLACEMENT_CHARACTER))) {
+    throw new FileError(filePath, `${location} is not UTF-8 text; save the file as CSV UTF-8`);
+  }
+  return { properties: Object.fromEntries(header.map((name, index) => [name, row[index]])), location };
+}
+
+/** Returns the column names if `row` is the header, else null. */
+function parseHeader(filePath, row, keyField) {
+  const names = row.map(normaliseFieldName);
+  if (!names.includes(keyField)) {
+    return null;
+  }
+  const repeatedName = names
+    .toSorted()
+    .find((name, index, sorted) => name !== '' && name === sorted[index + 1]);
+  if (repeatedName) {
+    throw new FileError(filePath, `the header repeats the column ${repeatedName}`);
+  }
+  return names;
+}
+
 /**
  * Yields each row below the header as an object with normalised keys. The header is the first row that has
  * `keyField`, so title rows above it are ignored.
@@ -44,31 +73,23 @@ export async function* readCsvRows(filePath, parserOptions) {
  * @throws {FileError}
  */
 export async function* readCsvRecords(filePath, keyField) {
-  let header = [];
+  let header = null;
   let rowNumber = 0;
 
+  // Blank rows are counted, so that a row number is the one that a spreadsheet shows.
   for await (const row of readCsvRows(filePath, { skip_records_with_empty_values: false })) {
     rowNumber += 1;
-    if (row.every((value) => value.trim() === '')) {
-      continue;
-    }
-    if (header.includes(keyField)) {
-      if (row.length !== header.length) {
-        throw new FileError(
-          filePath,
-          `row ${rowNumber} has ${row.length} fields, but the header has ${header.length}`,
-        );
-      }
-      const properties = Object.fromEntries(header.map((name, index) => [name, row[index]]));
-      yield { properties, location: `row ${rowNumber}` };
-    } else if (rowNumber <= MAX_HEADER_ROW_NUMBER) {
-      header = row.map(normaliseFieldName);
-    } else {
+    if (!header && rowNumber > MAX_HEADER_ROW_NUMBER) {
       break;
+    }
+    if (!header) {
+      header = parseHeader(filePath, row, keyField);
+    } else if (row.some((value) => value.trim() !== '')) {
+      yield createRecord(filePath, header, row, `row ${rowNumber}`);
     }
   }
 
-  if (!header.includes(keyField)) {
+  if (!header) {
     throw new FileError(filePath, `no comma-separated header row has the column ${keyField}`);
   }
 }

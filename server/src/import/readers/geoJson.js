@@ -14,8 +14,15 @@ export const geometrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('GeometryCollection'), geometries: z.array(z.lazy(() => geometrySchema)) }),
 ]);
 
+// ArcGIS sets this flag at the top level or in `properties`, by version.
+const exceededTransferLimit = z
+  .literal(false, 'the file holds only the first page of an ArcGIS query')
+  .optional();
+
 const collectionSchema = z.object({
   type: z.literal('FeatureCollection'),
+  exceededTransferLimit,
+  properties: z.object({ exceededTransferLimit }).nullish(),
   crs: z.object({ properties: z.object({ name: z.string() }) }).nullish(),
   features: z.array(
     z.object({

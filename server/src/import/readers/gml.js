@@ -16,6 +16,7 @@ const BOUNDS_TAG_PATTERN = /(^|:)boundedBy$/;
 
 const parser = new XMLParser({
   alwaysCreateTextNode: true,
+  // This also enables numeric character references, such as &#163;.
   htmlEntities: true,
   ignoreAttributes: false,
   isArray: (name, path, isLeaf, isAttribute) => !isAttribute,

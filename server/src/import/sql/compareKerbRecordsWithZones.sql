@@ -14,10 +14,19 @@ named_zones AS (
   WHERE NOT EXISTS (SELECT FROM nearby_zones WHERE record_id = record.id AND has_same_code)
   ORDER BY record.id, ST_Distance(zone.geometry, record.geometry), zone_id
 ),
--- Where the position and the code agree, that zone alone sets the hours. Otherwise every candidate does.
+-- Among several nearby zones, one is confirmed if it has the record's code and reaches it without the margin.
+confirmed_zones AS MATERIALIZED (
+  SELECT record_id, array_agg(zone_id) AS confirmed_zone_ids
+  FROM (SELECT record_id FROM nearby_zones GROUP BY record_id HAVING count(*) > 1) AS ambiguous_record
+  JOIN staged_kerb_records AS record ON record.id = record_id
+  JOIN staged_zones AS zone ON zone.zone_code = record.zone_code AND ST_DWithin(zone.geometry, record.geometry, 0)
+  GROUP BY record_id
+),
+-- A record's confirmed zones alone set its hours. Without one, every candidate does.
 record_zones AS (
-  SELECT record_id, zone_id, has_same_code = bool_or(has_same_code) OVER (PARTITION BY record_id) AS sets_hours
+  SELECT record_id, zone_id, coalesce(zone_id = ANY (confirmed_zone_ids), true) AS sets_hours
   FROM nearby_zones
+  LEFT JOIN confirmed_zones USING (record_id)
   UNION ALL
   SELECT record_id, zone_id, true FROM named_zones
 )

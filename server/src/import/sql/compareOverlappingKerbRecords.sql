@@ -1,16 +1,18 @@
 -- Gives `hours_conflict` to both of two records with different rules on the same stretch of kerb.
--- A bay's centre line is about 1 m from a line drawn at the kerb, and over 3 m from the opposite bay's, so
--- "the same kerb" is within 1.5 m. The buffer's flat ends exclude records that merely touch end to end.
 WITH neighbours AS MATERIALIZED (
-  SELECT first.id AS first_id, second.id AS second_id, first.geometry AS first_line, second.geometry AS second_line
+  SELECT ARRAY[first.id, second.id] AS record_ids, first.geometry AS first_line, second.geometry AS second_line, tolerance
   FROM staged_kerb_records AS first
-  JOIN staged_kerb_records AS second ON first.id < second.id AND ST_DWithin(first.geometry, second.geometry, 1.5)
+  -- 4 m is the largest tolerance, and a constant lets the join use the index.
+  JOIN staged_kerb_records AS second ON first.id < second.id AND ST_DWithin(first.geometry, second.geometry, 4)
+  -- A line drawn at the kerb is half a bay's depth from the bay's centre line. The opposite kerb is farther.
+  CROSS JOIN greatest(1.5, first.half_depth_metres + 0.5, second.half_depth_metres + 0.5) AS tolerance
   WHERE first.rules <> second.rules
 ),
+-- They must share 2 m, or most of a shorter record. The buffer's flat ends exclude records that merely touch.
 overlapping_pairs AS MATERIALIZED (
-  SELECT ARRAY[first_id, second_id] AS record_ids
+  SELECT record_ids
   FROM neighbours
-  WHERE ST_Length(ST_Intersection(second_line, ST_Buffer(first_line, 1.5, 'endcap=flat quad_segs=2')))
+  WHERE ST_Length(ST_Intersection(second_line, ST_Buffer(first_line, tolerance, 'endcap=flat quad_segs=2')))
     > least(2, ST_Length(first_line) * 0.75, ST_Length(second_line) * 0.75)
 )
 INSERT INTO unknown_reasons (record_id, subtype)
@@ -19,7 +21,7 @@ FROM overlapping_pairs
 CROSS JOIN LATERAL (
   SELECT range_intersect_agg(valid_dates) AS shared_dates
   FROM (
-    SELECT range_agg(daterange(valid_from, CASE WHEN valid_to < valid_from THEN NULL ELSE valid_to END, '[]')) AS valid_dates
+    SELECT range_agg(daterange(valid_from, valid_to, '[]')) AS valid_dates
     FROM staged_kerb_records
     LEFT JOIN jsonb_to_recordset(rules) AS rule (valid_from date, valid_to date) ON true
     WHERE id = ANY (record_ids)

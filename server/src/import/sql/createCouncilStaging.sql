@@ -25,6 +25,7 @@ CREATE TEMPORARY TABLE staged_kerb_records (
   payment_code text,
   source_text text,
   last_verified date NOT NULL,
+  half_depth_metres float8 NOT NULL,
   geometry geometry NOT NULL
 ) ON COMMIT DROP;
 

@@ -36,11 +36,12 @@ streets AS (
     id,
     street_name,
     geometry,
-    is_red_route,
+    has_red_route_rule,
     kerb_confidence,
     has_council_data,
     zone.zone_code,
-    coalesce(zone.confidence, osm.confidence, CASE WHEN is_red_route THEN 'low'::confidence END, 'none') AS confidence,
+    coalesce(zone.confidence, osm.confidence, CASE WHEN has_red_route_rule THEN 'low'::confidence END, 'none')
+      AS confidence,
     coalesce(zone.last_verified, street.last_verified) AS last_verified,
     coalesce(zone.source_text, osm.source_text) AS source_text,
     coalesce(zone.rules, osm.rules, '[]') AS rules
@@ -48,9 +49,14 @@ streets AS (
   LEFT JOIN street_zones USING (id)
   LEFT JOIN zone_sets AS zone USING (zone_ids)
   LEFT JOIN streets_with_kerb_data USING (id)
-  CROSS JOIN LATERAL (SELECT zone_ids IS NOT NULL OR kerb_confidence IS NOT NULL AS has_council_data) AS council
+  CROSS JOIN LATERAL (
+    SELECT
+      zone_ids IS NOT NULL OR kerb_confidence IS NOT NULL AS has_council_data,
+      is_red_route AND kerb_confidence IS NULL AS has_red_route_rule
+  ) AS flags
   -- Council data wins: OSM's tags count only where there is none.
-  LEFT JOIN jsonb_to_record(parking) AS osm (confidence confidence, source_text text, rules jsonb) ON NOT has_council_data
+  LEFT JOIN jsonb_to_record(parking) AS osm (confidence confidence, source_text text, rules jsonb)
+    ON NOT has_council_data
 )
 INSERT INTO segments (
   id, borough_id, segment_type, street_name, geometry, zone_code, confidence, coverage_confidence, last_verified,
@@ -69,6 +75,6 @@ SELECT
   CASE WHEN has_council_data THEN ARRAY['council_order', 'osm'] ELSE ARRAY['osm'] END,
   kerb_confidence IS NOT NULL,
   source_text,
-  CASE WHEN is_red_route AND kerb_confidence IS NULL THEN rules || $2::jsonb ELSE rules END
+  CASE WHEN has_red_route_rule THEN rules || $2::jsonb ELSE rules END
 FROM streets
 ORDER BY geometry;

@@ -1,5 +1,5 @@
 WITH permit_codes AS (
-  SELECT zone_code AS code FROM staged_zones WHERE zone_code IS NOT NULL
+  SELECT string_to_table(zone_code, ', ') AS code FROM staged_zones
   UNION
   SELECT string_to_table(rule ->> 'permit_zone', ', ') FROM staged_kerb_records, jsonb_array_elements(rules) AS rule
 )

@@ -1,6 +1,6 @@
 import { BRITISH_NATIONAL_GRID_SRID, listPositions, WGS84_SRID } from '../readers/feature.js';
 
-const MARGIN_METRES = 2000;
+const SRIDS = [WGS84_SRID, BRITISH_NATIONAL_GRID_SRID];
 
 const BOUNDS_SQL = `
   SELECT srid, ARRAY[ST_XMin(bounds), ST_YMin(bounds), ST_XMax(bounds), ST_YMax(bounds)] AS bounds
@@ -10,27 +10,31 @@ const BOUNDS_SQL = `
 /** @typedef {Record<number, number[]>} BoroughBounds West, south, east and north, by SRID. */
 
 /**
- * Returns a staged borough's bounding box, with a margin, in each supported coordinate system.
+ * Returns a staged borough's bounding box in each supported coordinate system.
  * @param {import('pg').PoolClient} client
  * @param {string} boroughId
+ * @param {number} marginMetres
  * @returns {Promise<BoroughBounds>}
  */
-export async function getBoroughBounds(client, boroughId) {
-  const { rows } = await client.query(BOUNDS_SQL, [
-    boroughId,
-    [WGS84_SRID, BRITISH_NATIONAL_GRID_SRID],
-    MARGIN_METRES,
-  ]);
+export async function getBoroughBounds(client, boroughId, marginMetres) {
+  const { rows } = await client.query(BOUNDS_SQL, [boroughId, SRIDS, marginMetres]);
   return Object.fromEntries(rows.map((row) => [row.srid, row.bounds]));
 }
 
 /**
- * @param {number[]} position
- * @param {number[]} bounds
+ * Returns whether the bounding box of a WGS84 line overlaps a borough's.
+ * @param {number[][]} line
+ * @param {BoroughBounds} boroughBounds
  * @returns {boolean}
  */
-export function isWithinBounds([x, y], [west, south, east, north]) {
-  return x >= west && x <= east && y >= south && y <= north;
+export function isLineNearBorough(line, boroughBounds) {
+  const [west, south, east, north] = boroughBounds[WGS84_SRID];
+  return (
+    line.some(([longitude]) => longitude >= west) &&
+    line.some(([longitude]) => longitude <= east) &&
+    line.some(([, latitude]) => latitude >= south) &&
+    line.some(([, latitude]) => latitude <= north)
+  );
 }
 
 /**
@@ -44,7 +48,8 @@ export function findGeometryFault({ geometry, srid }, boroughBounds) {
   if (positions.length === 0) {
     return 'no geometry';
   }
-  if (!positions.every((position) => isWithinBounds(position, boroughBounds[srid]))) {
+  const [west, south, east, north] = boroughBounds[srid];
+  if (positions.some(([x, y]) => x < west || x > east || y < south || y > north)) {
     return `coordinates outside the borough when read as EPSG:${srid}`;
   }
   return null;

@@ -42,7 +42,7 @@ export const COUNCIL_DATASETS = {
     readFeatures: readCamdenBayFeatures,
     getRequiredFields: () => CAMDEN_BAY_FIELDS,
     createConverter: (file, bounds) =>
-      createKerbRecordConverter(file, bounds, { mapRecord: mapCamdenBay, idPrefix: 'bay' }),
+      createKerbRecordConverter(file, bounds, { mapRecord: mapCamdenBay, idPrefix: 'bay', maxLineCount: 1 }),
     sqlName: 'stageKerbRecords',
   },
   suspensions: {

@@ -7,10 +7,13 @@ import { formatWeekMinutes } from './weekMinutes.js';
  * Returns a function that converts each feature of one file of bays or orders.
  * @param {import('../dataFiles.js').DataFile} file
  * @param {import('./boroughBounds.js').BoroughBounds} boroughBounds
- * @param {{ mapRecord: (properties: object) => object, idPrefix: string }} source
+ * @param {object} source
+ * @param {(properties: object) => import('../sources/kerbRecord.js').KerbRecord} source.mapRecord
+ * @param {string} source.idPrefix
+ * @param {number} [source.maxLineCount] The most stretches of kerb that one record of this source covers.
  * @returns {(feature: import('../readers/feature.js').Feature) => import('./stageRecords.js').Conversion}
  */
-export function createKerbRecordConverter(file, boroughBounds, { mapRecord, idPrefix }) {
+export function createKerbRecordConverter(file, boroughBounds, { mapRecord, idPrefix, maxLineCount }) {
   const recordHashes = new Set();
   const partCountsBySourceId = new Map();
 
@@ -41,12 +44,13 @@ export function createKerbRecordConverter(file, boroughBounds, { mapRecord, idPr
     }
     recordHashes.add(recordHash);
 
-    const rows = lines.map((coordinates) => ({
+    const rows = lines.slice(0, maxLineCount).map(({ line, halfDepthMetres }) => ({
       ...record,
       id: createSegmentId(sourceId),
       week_minutes: formatWeekMinutes(hours),
       last_verified: record.last_verified ?? file.retrievedOn,
-      geometry: { type: 'LineString', coordinates },
+      half_depth_metres: halfDepthMetres,
+      geometry: { type: 'LineString', coordinates: line },
       srid,
     }));
     return { rows, unparsedText };

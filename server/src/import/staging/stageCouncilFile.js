@@ -3,6 +3,8 @@ import { getBoroughBounds } from './boroughBounds.js';
 import { COUNCIL_DATASETS } from './councilDatasets.js';
 import { stageRecords } from './stageRecords.js';
 
+const BOROUGH_MARGIN_METRES = 2000;
+
 // GML omits a field whose value is null, so a field is missing only if this many features all lack it.
 const FIELD_SAMPLE_SIZE = 20_000;
 
@@ -39,7 +41,7 @@ export async function stageCouncilFile(client, file, onProgress) {
     COUNCIL_DATASETS[file.datasetName];
   const tally = await stageRecords(client, file, {
     records: requireFields(filePath, readFeatures(filePath), getRequiredFields(boroughId)),
-    convertRecord: createConverter(file, await getBoroughBounds(client, boroughId)),
+    convertRecord: createConverter(file, await getBoroughBounds(client, boroughId, BOROUGH_MARGIN_METRES)),
     sqlName,
     onProgress,
   });

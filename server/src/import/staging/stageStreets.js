@@ -1,20 +1,21 @@
 import { FileError } from '../FileError.js';
 import { parseOsmParkingTags } from '../parsers/osmTags.js';
-import { WGS84_SRID } from '../readers/feature.js';
 import { readOsmElements } from '../readers/osm.js';
 import { runSqlFile } from '../session.js';
 import { isPublicStreet, isRedRoute } from '../streetTags.js';
-import { getBoroughBounds, isWithinBounds } from './boroughBounds.js';
+import { getBoroughBounds, isLineNearBorough } from './boroughBounds.js';
 import { stageRecords } from './stageRecords.js';
 
+// Junctions just outside a borough affect where its streets are cut.
+const BOROUGH_MARGIN_METRES = 100;
 const MISSING_NODES_REASON = 'missing node positions';
 
 function convertWay({ id, tags, coordinates }, file, bounds) {
   if (!coordinates) {
     return { skipReason: MISSING_NODES_REASON };
   }
-  if (bounds && !coordinates.some((position) => isWithinBounds(position, bounds[WGS84_SRID]))) {
-    return { skipReason: 'far from the selected borough' };
+  if (bounds && !isLineNearBorough(coordinates, bounds)) {
+    return { skipReason: 'outside the selected borough' };
   }
   const parking = parseOsmParkingTags(tags);
   const row = {
@@ -38,7 +39,7 @@ function convertWay({ id, tags, coordinates }, file, bounds) {
 export async function stageStreets(client, { boroughs, boroughId, files, onProgress }) {
   await runSqlFile(client, 'createStreetStaging');
   await runSqlFile(client, 'stageBoroughs', [JSON.stringify(boroughs)]);
-  const bounds = boroughId && (await getBoroughBounds(client, boroughId));
+  const bounds = boroughId && (await getBoroughBounds(client, boroughId, BOROUGH_MARGIN_METRES));
 
   const osmFiles = files
     .filter((file) => file.datasetName === 'streets')
