@@ -1,4 +1,4 @@
-import { findNearestPoint } from '../utils/geometry';
+import { findNearestPoint, getBoundsAround, isLineInBounds } from '../utils/geometry';
 import { createEvaluator } from './evaluator';
 import { getRuleSetKey } from './ruleSetKey';
 
@@ -28,8 +28,10 @@ function getGroupKey({ segment, evaluation }) {
  */
 export function findNearbySegments(segments, { origin, query, isStatusIncluded }) {
   const evaluateSegment = createEvaluator(query);
+  const bounds = getBoundsAround(origin, NEARBY_RADIUS_METRES);
   const candidates = segments
-    .filter((segment) => !segment.has_kerb_data && isStatusIncluded(evaluateSegment(segment).status))
+    .filter((segment) => !segment.has_kerb_data && isLineInBounds(segment.geometry, bounds))
+    .filter((segment) => isStatusIncluded(evaluateSegment(segment).status))
     .map((segment) => ({
       segment,
       evaluation: evaluateSegment(segment),

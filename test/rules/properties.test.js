@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getParkingDeadline } from '../../src/rules/deadline';
 import { getSegmentStatus } from '../../src/rules/status';
 import { getStayStatus } from '../../src/rules/stay';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { RULE_KINDS } from '../../../src/rules/ruleKinds';
 import { createRule, createSegment, EVERY_DAY } from '../../support/segments';
 
