@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { FileError } from './FileError.js';
-import { normaliseFieldName, WGS84_SRID } from './readers/feature.js';
+import { listPositions, normaliseFieldName } from './readers/feature.js';
 import { readGeoJsonFeatures } from './readers/geoJson.js';
 
 export const BOROUGHS_FILE = 'boroughs.geojson';
@@ -13,14 +13,22 @@ export const BOROUGHS_FILE = 'boroughs.geojson';
  * @property {import('geojson').Polygon | import('geojson').MultiPolygon} geometry In WGS84.
  */
 
-function createBorough(filePath, { properties, geometry, srid, location }) {
+function isWgs84Polygon(geometry) {
+  const positions = geometry?.type.endsWith('Polygon') ? listPositions(geometry) : [];
+  return (
+    positions.length > 0 &&
+    positions.every(([longitude, latitude]) => Math.abs(longitude) <= 180 && Math.abs(latitude) <= 90)
+  );
+}
+
+function createBorough(filePath, { properties, geometry, location }) {
   // The ONS service calls the fields LAD24CD and LAD24NM.
   const code = properties.code ?? properties.lad24cd;
   const name = properties.name ?? properties.lad24nm;
   if (typeof name !== 'string' || name.trim() === '') {
     throw new FileError(filePath, `${location} has no name`);
   }
-  if (!geometry?.type.endsWith('Polygon') || srid !== WGS84_SRID) {
+  if (!isWgs84Polygon(geometry)) {
     throw new FileError(filePath, `${location} (${name}) is not a polygon in EPSG:4326`);
   }
   return { id: normaliseFieldName(name).replaceAll('_', '-'), code, name: name.trim(), geometry };

@@ -1,11 +1,12 @@
 import path from 'node:path';
+import { isDatabaseUnavailable } from '../isDatabaseUnavailable.js';
 import { OperatorError } from '../OperatorError.js';
 import { BOROUGHS_FILE, readBoroughs } from './boroughs.js';
 import { computeFingerprint, listDataFiles } from './dataFiles.js';
 import { FileError } from './FileError.js';
 import { importBorough } from './importBorough.js';
 import { readManifest } from './manifest.js';
-import { commitDatasetVersion, isBadDataError, runImportSession, runSqlFile } from './session.js';
+import { commitDatasetVersion, runImportSession, runSqlFile } from './session.js';
 import { stageStreets } from './staging/stageStreets.js';
 
 /**
@@ -33,9 +34,14 @@ import { stageStreets } from './staging/stageStreets.js';
 
 async function createJob(options) {
   const manifest = await readManifest(options.dataDirectory);
-  const boroughs = await readBoroughs(options.dataDirectory);
   const allFiles = await listDataFiles(options.dataDirectory, manifest);
+  if (allFiles.length === 0) {
+    throw new OperatorError(
+      `${options.dataDirectory} holds no data. Set DATA_DIR, or run: npm --prefix server run download`,
+    );
+  }
 
+  const boroughs = await readBoroughs(options.dataDirectory);
   const boroughIds = boroughs.map((borough) => borough.id);
   if (options.boroughId !== undefined && !boroughIds.includes(options.boroughId)) {
     throw new OperatorError(
@@ -104,7 +110,7 @@ async function importBoroughs(client, job) {
       tallies.push(...boroughTallies);
       importedBoroughIds.push(id);
     } catch (error) {
-      if (!(error instanceof OperatorError) && !isBadDataError(error)) {
+      if (isDatabaseUnavailable(error)) {
         throw error;
       }
       failures.push({ boroughId: id, message: error.message });

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { isDatabaseUnavailable } from '../isDatabaseUnavailable.js';
 import { OperatorError } from '../OperatorError.js';
 
 // Any number that no other user of the database locks.
@@ -7,18 +8,6 @@ const IMPORT_LOCK_KEY = 27_700;
 
 // Compiling the merge queries takes longer than running them.
 const SESSION_SETTINGS_SQL = "SET jit = off; SET work_mem = '64MB'; SET temp_buffers = '256MB'";
-
-// SQLSTATE classes 22, 23 and 54 are a bad, conflicting or oversized value. PostGIS reports a bad geometry as XX000.
-const BAD_DATA_CODE_PATTERN = /^(22|23|54|XX000)/;
-
-/**
- * Returns whether the database rejected the data of a query, as opposed to failing itself.
- * @param {Error & { code?: string }} error
- * @returns {boolean}
- */
-export function isBadDataError(error) {
-  return BAD_DATA_CODE_PATTERN.test(error.code);
-}
 
 /**
  * Runs a file of the `sql` directory.
@@ -38,7 +27,7 @@ export async function runSqlFile(client, name, values) {
  * @param {import('pg').Pool} pool
  * @param {(client: import('pg').PoolClient) => Promise<T>} callback
  * @returns {Promise<T>}
- * @throws {OperatorError} If another import holds the lock.
+ * @throws {OperatorError} If another import holds the lock, or the connection is lost.
  */
 export async function runImportSession(pool, callback) {
   const client = await pool.connect();
@@ -52,6 +41,13 @@ export async function runImportSession(pool, callback) {
     }
     await client.query(SESSION_SETTINGS_SQL);
     return await callback(client);
+  } catch (error) {
+    if (isDatabaseUnavailable(error)) {
+      throw new OperatorError(
+        `The database became unavailable (${error.message}). Unfinished boroughs keep their previous data.`,
+      );
+    }
+    throw error;
   } finally {
     await client.end();
     client.release(true);
@@ -72,7 +68,8 @@ export async function commitDatasetVersion(client, callback) {
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    // ROLLBACK fails only on a lost connection, which `error` describes better.
+    await client.query('ROLLBACK').catch(() => {});
     throw error;
   }
 }

@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { SERVER_DIRECTORY } from '../../src/config.js';
 import { startApi } from '../support/api.js';
 import { runScript } from '../support/processes.js';
+import { lockTable } from '../support/tableLock.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { ORDERS_PATH, setUpImporter, writeDataDirectory, STREETS_PATH } from './support/importer.js';
 import { formatOrders, formatStreets } from './support/inputs.js';
@@ -106,6 +107,19 @@ test('can run again after it is killed', async () => {
   const segments = await importSegments(RENAMED_STREET_FILES);
 
   assert.equal(segments['islington-street-1-1'].street_name, 'New Road');
+});
+
+test('reports a lost connection in one line and stops', async (testContext) => {
+  const lock = await lockTable(database.pool, 'segments');
+  testContext.after(lock.release);
+  const rejection = assert.rejects(runImport({}), {
+    name: 'OperatorError',
+    message: /database became unavailable/,
+  });
+
+  await database.pool.query('SELECT pg_terminate_backend($1)', [await lock.waitForBlockedPid()]);
+
+  await rejection;
 });
 
 test('refuses a second import while one is running', async (testContext) => {

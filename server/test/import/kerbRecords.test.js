@@ -95,6 +95,11 @@ for (const [name, orders, expectedSubtypes] of [
   ['share all of a very short record', [{}, { ...SINGLE_YELLOW, line: '20 4, 21.5 4' }], CONFLICT],
   ['share kerb when one is unparsed', [{}, { restriction: 'See signs' }], CONFLICT],
   ['will share kerb', [{}, { ...SINGLE_YELLOW, date_from: '2100-01-01' }], CONFLICT],
+  [
+    'share kerb when one has reversed dates',
+    [{}, { ...SINGLE_YELLOW, date_from: '2021-01-01', date_to: '2020-01-01' }],
+    CONFLICT,
+  ],
   ['share kerb with equal rules', [{}, { line: '30 4, 60 4' }], []],
   ['touch end to end', [{}, { ...SINGLE_YELLOW, line: '40 4, 60 4' }], []],
   [

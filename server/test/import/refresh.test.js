@@ -79,6 +79,11 @@ for (const [name, changedFiles, expectedMessage] of [
     { [STREETS_PATH]: formatStreets([]) },
     /streets\.json: the file has no street/,
   ],
+  [
+    'a boundary is not in degrees',
+    { 'boroughs.geojson': formatAreas([ISLINGTON]).replaceAll(',51.', ',180000.') },
+    /not a polygon in EPSG:4326/,
+  ],
   ['a borough has gone', { 'boroughs.geojson': formatAreas([ISLINGTON]) }, /boroughs are missing \(camden\)/],
   [
     'the manifest has a bad date',

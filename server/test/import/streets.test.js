@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listRuleKinds, ORDERS_PATH, setUpImporter, STREETS_PATH, ZONES_PATH } from './support/importer.js';
-import { formatOrders, formatStreets, formatZones } from './support/inputs.js';
+import { formatOrders, formatStreets, formatZones, parseLine, toWgs84 } from './support/inputs.js';
 
 const { importSegments } = setUpImporter();
 
@@ -120,6 +120,30 @@ for (const [name, inputs, expectedConfidence, expectedKinds] of [
     const street = await importFirstStreet(inputs);
 
     assert.deepEqual([street.confidence, listRuleKinds(street)], [expectedConfidence, expectedKinds]);
+  });
+}
+
+for (const [name, rings] of Object.entries({
+  'is not closed': ['-50 -50, 150 -50, 150 50, -50 50'],
+  'crosses itself': ['-50 -200, -50 200, 500 -200, 500 200, -50 -200'],
+  'has overlapping parts': [
+    '-50 -50, 150 -50, 150 50, -50 50, -50 -50',
+    '-60 -40, 160 -40, 160 40, -60 40, -60 -40',
+  ],
+})) {
+  test(`applies a zone whose polygon ${name}`, async () => {
+    const zones = JSON.parse(formatZones([{}]));
+    zones.features[0].geometry = {
+      type: 'MultiPolygon',
+      coordinates: rings.map((ring) => [parseLine(ring).map(toWgs84)]),
+    };
+
+    const segments = await importSegments({ [ZONES_PATH]: JSON.stringify(zones) });
+
+    assert.deepEqual(
+      Object.values(segments).map((segment) => segment.zone_code),
+      ['A'],
+    );
   });
 }
 

@@ -151,21 +151,24 @@ describe('DATA_DIR', () => {
 });
 
 describe('the samples beside DATA_DIR', { skip: !samples }, () => {
-  test("Camden's portal export parses as fully as the API file", () => {
-    const countUnparsed = ({ bays }) => bays.filter((bay) => bay.confidence !== 'high').length;
+  test("Camden's portal export parses fully, except for one bay that has no type", () => {
+    const unparsedBays = samples.bays.filter((bay) => bay.confidence !== 'high');
 
     assert.deepEqual([samples.failures, samples.bays.length], [[], 8650]);
-    assertBetween(countUnparsed(samples), 0, countUnparsed(london));
+    assert.deepEqual(
+      unparsedBays.map((bay) => bay.source_text),
+      ['other; at any time'],
+    );
   });
 
   test('bays in both files keep their ids', () => {
     assert.equal(samples.bays.filter((bay) => london.baysById.has(bay.id)).length, 8226);
   });
 
-  test('all 47 suspended spaces match a bay', () => {
+  test('all 35 suspended spaces match a bay', () => {
     assert.equal(
       samples.tallies.find((tally) => tally.relativePath.endsWith('suspensions.json')).importedCount,
-      47,
+      35,
     );
   });
 

@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
+import { text } from 'node:stream/consumers';
 import { parse } from 'csv-parse';
 import { FileError } from '../FileError.js';
 import { normaliseFieldName } from './feature.js';
@@ -8,6 +9,8 @@ import { checkFileSize } from './fileSize.js';
 const MAX_CSV_SIZE_MEGABYTES = 500;
 const MAX_ROW_SIZE_BYTES = 1_000_000;
 const MAX_HEADER_ROW_NUMBER = 10;
+const MAX_HEADER_BYTES = 20_000;
+const DELIMITER_PATTERN = /[,;\t]/;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /**
@@ -32,8 +35,16 @@ export async function* readCsvRows(filePath, parserOptions) {
     // The iterator rethrows the pipeline's error, so the callback has nothing to do.
     yield* pipeline(createReadStream(filePath), parser, () => {});
   } catch (error) {
-    throw new FileError(filePath, `cannot be read as comma-separated values (${error.message})`);
+    throw new FileError(filePath, `cannot be read as CSV (${error.message})`);
   }
+}
+
+// A spreadsheet saves with semicolons or tabs in some locales. Column names contain neither, nor commas.
+async function readHeaderDelimiter(filePath, keyField) {
+  await checkFileSize(filePath, MAX_CSV_SIZE_MEGABYTES);
+  const lines = (await text(createReadStream(filePath, { end: MAX_HEADER_BYTES }))).split(/[\r\n]/);
+  const headerLine = lines.find((line) => normaliseFieldName(line).includes(keyField));
+  return headerLine?.match(DELIMITER_PATTERN)?.[0] ?? ',';
 }
 
 function createRecord(filePath, header, row, location) {
@@ -73,11 +84,12 @@ function parseHeader(filePath, row, keyField) {
  * @throws {FileError}
  */
 export async function* readCsvRecords(filePath, keyField) {
+  const delimiter = await readHeaderDelimiter(filePath, keyField);
   let header = null;
   let rowNumber = 0;
 
   // Blank rows are counted, so that a row number is the one that a spreadsheet shows.
-  for await (const row of readCsvRows(filePath, { skip_records_with_empty_values: false })) {
+  for await (const row of readCsvRows(filePath, { delimiter, skip_records_with_empty_values: false })) {
     rowNumber += 1;
     if (!header && rowNumber > MAX_HEADER_ROW_NUMBER) {
       break;
@@ -90,6 +102,6 @@ export async function* readCsvRecords(filePath, keyField) {
   }
 
   if (!header) {
-    throw new FileError(filePath, `no comma-separated header row has the column ${keyField}`);
+    throw new FileError(filePath, `no header row has the column ${keyField}`);
   }
 }

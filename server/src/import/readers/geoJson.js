@@ -6,12 +6,16 @@ import { readJsonFile } from './json.js';
 const position = z.array(z.number()).min(2);
 const positions = z.array(position);
 
-export const geometrySchema = z.discriminatedUnion('type', [
+const simpleGeometrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Point'), coordinates: position }),
   z.object({ type: z.literal(['MultiPoint', 'LineString']), coordinates: positions }),
   z.object({ type: z.literal(['MultiLineString', 'Polygon']), coordinates: z.array(positions) }),
   z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(z.array(positions)) }),
-  z.object({ type: z.literal('GeometryCollection'), geometries: z.array(z.lazy(() => geometrySchema)) }),
+]);
+
+export const geometrySchema = z.discriminatedUnion('type', [
+  simpleGeometrySchema,
+  z.object({ type: z.literal('GeometryCollection'), geometries: z.array(simpleGeometrySchema) }),
 ]);
 
 // ArcGIS sets this flag at the top level or in `properties`, by version.

@@ -1,6 +1,10 @@
 -- Gives `hours_conflict` to both of two records with different rules on the same stretch of kerb.
 WITH neighbours AS MATERIALIZED (
-  SELECT ARRAY[first.id, second.id] AS record_ids, first.geometry AS first_line, second.geometry AS second_line, tolerance
+  SELECT
+    ARRAY[first.id, second.id] AS record_ids,
+    first.geometry AS first_line,
+    second.geometry AS second_line,
+    tolerance
   FROM staged_kerb_records AS first
   -- 4 m is the largest tolerance, and a constant lets the join use the index.
   JOIN staged_kerb_records AS second ON first.id < second.id AND ST_DWithin(first.geometry, second.geometry, 4)
@@ -21,7 +25,9 @@ FROM overlapping_pairs
 CROSS JOIN LATERAL (
   SELECT range_intersect_agg(valid_dates) AS shared_dates
   FROM (
-    SELECT range_agg(daterange(valid_from, valid_to, '[]')) AS valid_dates
+    -- Reversed dates are a mistake, so such a record may apply on any date.
+    SELECT range_agg(CASE WHEN valid_to < valid_from THEN '(,)' ELSE daterange(valid_from, valid_to, '[]') END)
+      AS valid_dates
     FROM staged_kerb_records
     LEFT JOIN jsonb_to_recordset(rules) AS rule (valid_from date, valid_to date) ON true
     WHERE id = ANY (record_ids)

@@ -17,8 +17,8 @@ INSERT INTO segments (
   space_count, payment_code, source_text, rules
 )
 SELECT
-  id, $1, segment_type, street_name, ST_Transform(geometry, 4326), zone_code, confidence, last_verified, '{council_order}',
-  space_count, payment_code, source_text, rules || coalesce(added_rules, '[]')
+  id, $1, segment_type, street_name, ST_Transform(geometry, 4326), zone_code, confidence, last_verified,
+  '{council_order}', space_count, payment_code, source_text, rules || coalesce(added_rules, '[]')
 FROM staged_kerb_records
 LEFT JOIN added_rules_by_record USING (id)
 -- Geometry sorts along a Hilbert curve, which stores a tile's rows in few pages.

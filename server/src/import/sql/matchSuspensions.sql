@@ -1,5 +1,5 @@
--- Matches each suspended space to the nearest bay within 10 m. A space's id often names a bay that no longer exists,
--- so it counts only for a space without a usable position.
+-- Matches each suspended space to the nearest bay within 10 m. A space's id often names a bay that no longer
+-- exists, so it counts only for a space that has no bay nearby.
 CREATE TEMPORARY TABLE matched_suspensions ON COMMIT DROP AS
 SELECT coalesce(nearest_bay.id, named_bay.id) AS record_id, suspension.rules
 FROM staged_suspensions AS suspension

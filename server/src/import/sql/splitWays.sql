@@ -35,7 +35,11 @@ LEFT JOIN cuts_by_way USING (way_id)
 CROSS JOIN pg_temp.split_line(way.geometry, fractions) WITH ORDINALITY AS link (geometry, link_number)
 CROSS JOIN ST_LineInterpolatePoint(link.geometry, 0.5) AS midpoint
 CROSS JOIN LATERAL (
-  SELECT borough_id FROM borough_cells AS cell WHERE ST_Intersects(cell.geometry, midpoint) ORDER BY borough_id LIMIT 1
+  SELECT borough_id
+  FROM borough_cells AS cell
+  WHERE ST_Intersects(cell.geometry, midpoint)
+  ORDER BY borough_id
+  LIMIT 1
 ) AS borough
 WHERE ST_Length(way.geometry) > 0;
 

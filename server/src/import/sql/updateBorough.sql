@@ -1,7 +1,8 @@
 WITH permit_codes AS (
   SELECT string_to_table(zone_code, ', ') AS code FROM staged_zones
   UNION
-  SELECT string_to_table(rule ->> 'permit_zone', ', ') FROM staged_kerb_records, jsonb_array_elements(rules) AS rule
+  SELECT string_to_table(rule ->> 'permit_zone', ', ')
+  FROM staged_kerb_records, jsonb_array_elements(rules) AS rule
 )
 UPDATE boroughs
 SET

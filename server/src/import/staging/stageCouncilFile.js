@@ -6,7 +6,7 @@ import { stageRecords } from './stageRecords.js';
 const BOROUGH_MARGIN_METRES = 2000;
 
 // GML omits a field whose value is null, so a field is missing only if this many features all lack it.
-const FIELD_SAMPLE_SIZE = 20_000;
+const FIELD_SAMPLE_SIZE = 1000;
 
 /** Holds features back until each required field has appeared, so that a renamed field is reported as such. */
 async function* requireFields(filePath, features, requiredFields) {

@@ -1,10 +1,13 @@
 import { OperatorError } from '../../OperatorError.js';
 import { FileError } from '../FileError.js';
-import { isBadDataError, runSqlFile } from '../session.js';
+import { runSqlFile } from '../session.js';
 import { RecordTally } from './RecordTally.js';
 
 const BATCH_ROW_COUNT = 2000;
 const PROGRESS_RECORD_COUNT = 50_000;
+
+// SQLSTATE classes 22, 23 and 54 are a bad, conflicting or oversized value. PostGIS reports a bad geometry as XX000.
+const BAD_DATA_CODE_PATTERN = /^(22|23|54|XX000)/;
 
 /**
  * @typedef {object} Conversion What one record becomes.
@@ -17,7 +20,7 @@ async function insertRows(client, filePath, sqlName, rows) {
   try {
     await runSqlFile(client, sqlName, [JSON.stringify(rows)]);
   } catch (error) {
-    if (isBadDataError(error)) {
+    if (BAD_DATA_CODE_PATTERN.test(error.code)) {
       throw new FileError(filePath, `a value cannot be stored (${error.detail ?? error.message})`);
     }
     throw error;

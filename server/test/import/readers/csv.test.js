@@ -18,6 +18,8 @@ for (const [name, contents] of Object.entries({
   'no final line end': CSV.trimEnd(),
   'title-case headers': CSV.replace('bay_id,tariff', 'Bay ID, Tariff '),
   'blank rows': `\n${CSV.replaceAll('\n', '\n\n,\n')}`,
+  semicolons: 'bay_id;tariff\n1;£2, or £3\n',
+  tabs: 'bay_id\ttariff\n1\t£2, or £3\n',
   'a title row': `Parking bays\n\n${CSV}`,
 })) {
   test(`reads a CSV file with ${name}`, async () => {
@@ -28,7 +30,7 @@ for (const [name, contents] of Object.entries({
 for (const [name, contents, expectedMessage] of [
   ['a short row', `${CSV}\n2`, /bays\.csv: row 4 has 1 fields, but the header has 2/],
   ['a cut inside quotes', CSV.slice(0, -4), /Quote Not Closed/],
-  ['semicolons', 'bay_id;tariff\n1;£2\n', /no comma-separated header row has the column bay_id/],
+  ['no header', '1,£2\n', /no header row has the column bay_id/],
   ['a repeated column', 'bay_id,tariff,Tariff\n1,£2,£3\n', /the header repeats the column tariff/],
   ['text that is not UTF-8', Buffer.from(CSV, 'latin1'), /row 2 is not UTF-8/],
   ['an oversized row', `${CSV}2,${'9'.repeat(1_100_000)}`, /Max Record Size/],
