@@ -26,8 +26,7 @@ function TabNavigator() {
   return (
     <Tabs.Navigator
       initialRouteName={wasCleared ? 'Settings' : 'Map'}
-      // Detaching the map would make Android remove and add every polyline on each change of tab.
-      detachInactiveScreens={false}
+
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -1,5 +1,6 @@
 import { BlurView } from 'expo-blur';
-import { StyleSheet, View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -7,6 +8,9 @@ import { useTabBarInset } from '../hooks/useTabBarInset';
 import { RADIUS, SCREEN_MARGIN, SHADOWS, TAB_BAR_HEIGHT } from '../theme/layout';
 import { COMPACT_TEXT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
+
+// VoiceOver has no trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = {
   Map: { label: 'Map', icon: 'map-outline', selectedIcon: 'map' },
@@ -21,7 +25,7 @@ function Tab({ name, isSelected, onPress }) {
   const colour = isSelected ? 'brand' : 'text';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
@@ -48,14 +52,21 @@ function Tab({ name, isSelected, onPress }) {
  */
 export function TabBar({ state, descriptors, navigation }) {
   const { colours, isDark } = useTheme();
-  const bottom = useTabBarInset() - TAB_BAR_HEIGHT;
+  const paddingBottom = useTabBarInset() - TAB_BAR_HEIGHT;
   const selectedRoute = state.routes[state.index];
 
   if (descriptors[selectedRoute.key].options.tabBarStyle?.display === 'none') {
     return null;
   }
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { paddingBottom }]}>
+      {selectedRoute.name !== 'Map' && (
+        <LinearGradient
+          colors={[`${colours.background}00`, colours.background]}
+          locations={[0, 0.4]}
+          style={[StyleSheet.absoluteFill, styles.fade]}
+        />
+      )}
       <View style={styles.pill}>
         <BlurView
           intensity={60}
@@ -80,11 +91,15 @@ export function TabBar({ state, descriptors, navigation }) {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: 24,
+    paddingHorizontal: SCREEN_MARGIN,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  fade: { pointerEvents: 'none' },
   pill: { width: '100%', maxWidth: 312, borderRadius: RADIUS.pill, boxShadow: SHADOWS.floating },
   blur: { borderRadius: RADIUS.pill, overflow: 'hidden' },
   tabs: { height: TAB_BAR_HEIGHT, flexDirection: 'row', padding: 4, borderRadius: RADIUS.pill },

@@ -2,6 +2,7 @@ import * as Location from 'expo-location';
 
 const LAST_KNOWN_MAX_AGE_MS = 30_000;
 const POSITION_TIMEOUT_MS = 10_000;
+const APPROXIMATE_ACCURACY_METRES = 200;
 
 /**
  * @typedef {object} LocationState
@@ -12,25 +13,33 @@ const POSITION_TIMEOUT_MS = 10_000;
  */
 
 function toPosition(location) {
-  return location && { lat: location.coords.latitude, lng: location.coords.longitude };
+  if (!location) {
+    return null;
+  }
+  const { latitude, longitude, accuracy } = location.coords;
+  return { lat: latitude, lng: longitude, accuracyMetres: accuracy };
 }
 
 /**
  * Returns the system's last position if it is recent, without waiting for a new one. Never rejects.
- * @returns {Promise<import('../utils/geometry').LatLng | null>}
+ * @returns {Promise<import('../utils/geometry').LatLng & { accuracyMetres: number | null } | null>}
  */
 export function readRecentPosition() {
   return Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS }).then(toPosition, () => null);
 }
 
 // getCurrentPositionAsync can hang indoors, and has no timeout of its own.
-async function readNewPosition() {
+async function readNewPosition(shouldPrompt) {
   let timer;
   const timeout = new Promise((resolve) => {
     timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
   });
   try {
-    const request = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+    const request = Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      // Closing Android's dialog is a return to the foreground, which would request the position again.
+      mayShowUserSettingsDialog: shouldPrompt,
+    });
     return toPosition(await Promise.race([request, timeout]));
   } finally {
     clearTimeout(timer);
@@ -50,12 +59,10 @@ export async function readLocation({ shouldPrompt }) {
     if (permission.status !== 'granted') {
       return { status: permission.status, position: null, canAskAgain: permission.canAskAgain };
     }
-    // With location services off, Android answers a position request with a dialog, which must follow a tap.
-    if (!shouldPrompt && !(await Location.hasServicesEnabledAsync())) {
-      return { status: 'unavailable', position: null };
-    }
-    const position = (await readRecentPosition()) ?? (await readNewPosition());
-    const isApproximate = permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse';
+
+    const position = (await readRecentPosition()) ?? (await readNewPosition(shouldPrompt));
+    // A grant of approximate location gives an accuracy of a kilometre or more on both platforms.
+    const isApproximate = position?.accuracyMetres > APPROXIMATE_ACCURACY_METRES;
     return { status: position ? 'located' : 'unavailable', position, isApproximate };
   } catch {
     return { status: 'unavailable', position: null };

@@ -7,7 +7,7 @@ import { useTheme } from '../../theme/useTheme';
 const STROKES = {
   bay: { width: 5, zIndex: 4 },
   line: { width: 2.5, zIndex: 3 },
-  street: { width: 4, zIndex: 2 },
+  street: { width: 3, zIndex: 2 },
   streetWithKerbData: { width: 1.25, zIndex: 1 },
 };
 const FAINT_ALPHA = '66';
@@ -21,7 +21,7 @@ function MapLine({ coordinates, strokeColour, width, zIndex }) {
       strokeWidth={width}
       zIndex={zIndex}
       lineCap="round"
-      lineJoin="round"
+
       tappable={false}
     />
   );

@@ -7,16 +7,17 @@ const TRACKING_DURATION_MS = 600;
 const BOTTOM_CENTRE = { x: 0.5, y: 1 };
 
 /**
- * A marker that sits above its position. The map stops redrawing it once drawn, so give it a key
+ * A marker with a custom view. The map stops redrawing it once drawn, so give it a key
  * that changes with its content.
  * @param {import('react').PropsWithChildren<{
  *   position: import('../../utils/geometry').LatLng,
  *   label: string,
  *   zIndex: number,
+ *   anchor?: { x: number, y: number },
  *   onPress?: () => void,
  * }>} props
  */
-export function StaticMarker({ position, label, zIndex, onPress, children }) {
+export function StaticMarker({ position, label, zIndex, anchor = BOTTOM_CENTRE, onPress, children }) {
   const { Marker } = useServices().mapComponents;
   const [isTracking, setIsTracking] = useState(true);
 
@@ -28,7 +29,7 @@ export function StaticMarker({ position, label, zIndex, onPress, children }) {
   return (
     <Marker
       coordinate={toMapCoordinate(position)}
-      anchor={BOTTOM_CENTRE}
+      anchor={anchor}
       accessibilityLabel={label}
       tracksViewChanges={isTracking}
       zIndex={zIndex}

@@ -14,10 +14,12 @@ import { Reticle } from './Reticle';
 import { useCollapsedSheetHeight } from './Sheet';
 import { SIGNS_BANNER_HEIGHT, SignsBanner } from './SignsBanner';
 import { StreetSheet } from './streetSheet/StreetSheet';
-import { DEFAULT_ZOOM, useMapCamera } from './useMapCamera';
+import { useMapCamera } from './useMapCamera';
 import { useMapSheet } from './useMapSheet';
 import { useVisibleSegments } from './useVisibleSegments';
 import { WelcomeDialog } from './WelcomeDialog';
+
+const SELECTION_ZOOM = 18;
 
 // The padding keeps the map's centre and Google's logo clear of the controls and the sheet.
 function useMapPadding(isSheetOpen) {
@@ -40,16 +42,18 @@ export function MapScreen({ route }) {
   const visible = useVisibleSegments(camera, padding);
 
   const [shownTarget, setShownTarget] = useState(null);
+  const [markedPlace, setMarkedPlace] = useState(null);
   const target = route.params?.target;
   if (target && target !== shownTarget) {
     setShownTarget(target);
+    setMarkedPlace(target.label ? target : null);
     moveCamera(target);
     setSheet(target.segmentId ? { type: 'street', segmentId: target.segmentId, position: target } : null);
   }
 
   function openStreetSheet(segmentId, position) {
     setSheet({ type: 'street', segmentId, position, parent: sheet?.type === 'nearby' ? sheet : null });
-    moveCamera(position, Math.max(camera.zoom, DEFAULT_ZOOM));
+    moveCamera(position, Math.max(camera.zoom, SELECTION_ZOOM));
   }
 
   return (
@@ -60,13 +64,17 @@ export function MapScreen({ route }) {
         currentCamera={camera}
         segments={visible.segments}
         selectedSegment={selectedSegment}
-        markedPlace={shownTarget?.label ? shownTarget : null}
+        markedPlace={markedPlace}
         onSelectSegment={openStreetSheet}
         onDeselect={() => setSheet(null)}
       />
       {selectedSegment && !location.position && <Reticle padding={padding} />}
       <TopFade hasBlur />
-      <MapTopBar placeLabel={shownTarget?.label} onPlanStay={() => setSheet({ type: 'plan' })}>
+      <MapTopBar
+        placeLabel={markedPlace?.label}
+        onClearPlace={() => setMarkedPlace(null)}
+        onPlanStay={() => setSheet({ type: 'plan' })}
+      >
         <MapNotices visible={visible} isSheetOpen={sheet !== null} />
       </MapTopBar>
       {!sheet && <SignsBanner />}

@@ -45,11 +45,11 @@ export function NearbySheet({ origin, filter, onChangeFilter, onSelectSegment, o
     return findNearbySegments(segments, { origin, query, isStatusIncluded });
   }, [segments, origin, query, filter]);
 
-  const time = query.stay ? formatStayRange(query.stay, query.now) : 'Now';
+  const stayLine = query.stay ? `For ${formatStayRange(query.stay, query.now)}\n` : '';
   return (
     <Sheet
       title="Nearby parking"
-      subtitle={`${time} · We know the rules, not which spaces are empty`}
+      subtitle={`${stayLine}We know the rules, not which spaces are empty`}
       onClose={onClose}
     >
       <ChoiceGroup label="Kerbs to list" options={FILTERS} value={filter} onChange={onChangeFilter} />

@@ -39,11 +39,14 @@ export function ParkingMap({
   const { spot } = useParkedSpot();
   const query = useParkingQuery();
   const evaluateSegment = useMemo(() => createEvaluator(query), [query]);
+  const pins = [spot, markedPlace].filter(Boolean);
   // A label could cover the selected bay.
-  const labels = selectedSegment ? [] : selectBayLabels(segments, evaluateSegment, currentCamera);
+  const labels = selectedSegment
+    ? []
+    : selectBayLabels(segments, { evaluateSegment, camera: currentCamera, pins });
 
   function selectTappedSegment({ nativeEvent }) {
-    // Android also reports a marker's press to the map.
+    // A marker's press also reaches the map.
     if (nativeEvent.action === 'marker-press') {
       return;
     }

@@ -9,7 +9,7 @@ import { RADIUS, SHADOWS } from '../../theme/layout';
 import { COMPACT_TEXT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
-const COLLAPSED_CONTENT_HEIGHT = 456;
+const COLLAPSED_CONTENT_HEIGHT = 476;
 const MAX_COLLAPSED_FRACTION = 0.66;
 const EXIT_ANIMATION = FadeOutDown.duration(150);
 // Lets a row inside the sheet scroll sideways without dragging the sheet.

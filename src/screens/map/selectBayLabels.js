@@ -1,14 +1,26 @@
 import { formatPrice } from '../../utils/formatText';
-import { getDistanceMetres, getLineCentre } from '../../utils/geometry';
+import {
+  findNearestPoint,
+  getBoundsAround,
+  getDistanceMetres,
+  getLineCentre,
+  isLineInBounds,
+} from '../../utils/geometry';
 import { getMetresPerPoint } from '../../utils/viewport';
 
-export const MAX_LABEL_COUNT = 12;
+const MAX_LABEL_COUNT = 12;
 const MIN_LABEL_SPACING_POINTS = 96;
+const MIN_PIN_SPACING_POINTS = 64;
+// How far a label's middle lies from its bay, along each axis.
+const LABEL_OFFSET_POINTS = 16;
+
+/** @typedef {import('../../utils/geometry').LatLng} LatLng */
 
 /**
  * @typedef {object} BayLabel
  * @property {string} segmentId
- * @property {import('../../utils/geometry').LatLng} position
+ * @property {LatLng} position
+ * @property {'TopLeft' | 'TopRight' | 'BottomLeft' | 'BottomRight'} corner The corner that touches the bay.
  * @property {string} text
  * @property {boolean} isEv
  */
@@ -24,21 +36,14 @@ function formatLabel({ status, period }) {
   return maxPence > minPence ? `from ${formatPrice(minPence)}` : formatPrice(minPence);
 }
 
-/**
- * Chooses which paid and EV bays carry a label: those nearest the centre that do not overlap.
- * @param {import('../../services/apiTypes').Segment[]} segments
- * @param {ReturnType<typeof import('../../rules/evaluator').createEvaluator>} evaluateSegment
- * @param {import('../../utils/viewport').Camera} camera
- * @returns {BayLabel[]}
- */
-export function selectBayLabels(segments, evaluateSegment, camera) {
+function listCandidates(segments, evaluateSegment, centre) {
   const candidates = [];
   for (const segment of segments) {
     const evaluation = evaluateSegment(segment);
     const text = formatLabel(evaluation);
     if (text) {
       const position = getLineCentre(segment.geometry);
-      const distanceMetres = getDistanceMetres(camera.centre, position);
+      const distanceMetres = getDistanceMetres(centre, position);
       candidates.push({
         segmentId: segment.id,
         position,
@@ -48,16 +53,46 @@ export function selectBayLabels(segments, evaluateSegment, camera) {
       });
     }
   }
-  candidates.sort((first, second) => first.distanceMetres - second.distanceMetres);
+  return candidates.sort((first, second) => first.distanceMetres - second.distanceMetres);
+}
 
-  const minSpacingMetres = MIN_LABEL_SPACING_POINTS * getMetresPerPoint(camera);
+// Puts the label where it is furthest from any line, so that it neither hides other bays nor takes their taps.
+function chooseCorner(position, segments, offsetMetres) {
+  const { west, south, east, north } = getBoundsAround(position, offsetMetres);
+  const options = [
+    { corner: 'BottomLeft', lat: north, lng: east },
+    { corner: 'BottomRight', lat: north, lng: west },
+    { corner: 'TopLeft', lat: south, lng: east },
+    { corner: 'TopRight', lat: south, lng: west },
+  ];
+  const searchBounds = getBoundsAround(position, 3 * offsetMetres);
+  const lines = segments.map(({ geometry }) => geometry).filter((line) => isLineInBounds(line, searchBounds));
+  const clearances = options.map((option) =>
+    Math.min(...lines.map((line) => findNearestPoint(line, option).distanceMetres)),
+  );
+  return options[clearances.indexOf(Math.max(...clearances))].corner;
+}
+
+/**
+ * Chooses which paid and EV bays carry a label: those nearest the centre that overlap no other label or pin.
+ * @param {import('../../services/apiTypes').Segment[]} segments
+ * @param {object} options
+ * @param {ReturnType<typeof import('../../rules/evaluator').createEvaluator>} options.evaluateSegment
+ * @param {import('../../utils/viewport').Camera} options.camera
+ * @param {LatLng[]} options.pins
+ * @returns {BayLabel[]}
+ */
+export function selectBayLabels(segments, { evaluateSegment, camera, pins }) {
+  const metresPerPoint = getMetresPerPoint(camera);
   const labels = [];
-  for (const candidate of candidates) {
-    const isOverlapping = labels.some(
-      (label) => getDistanceMetres(label.position, candidate.position) < minSpacingMetres,
-    );
+  for (const candidate of listCandidates(segments, evaluateSegment, camera.centre)) {
+    const getSpacing = (position) => getDistanceMetres(position, candidate.position) / metresPerPoint;
+    const isOverlapping =
+      pins.some((pin) => getSpacing(pin) < MIN_PIN_SPACING_POINTS) ||
+      labels.some((label) => getSpacing(label.position) < MIN_LABEL_SPACING_POINTS);
     if (!isOverlapping && labels.length < MAX_LABEL_COUNT) {
-      labels.push(candidate);
+      const corner = chooseCorner(candidate.position, segments, LABEL_OFFSET_POINTS * metresPerPoint);
+      labels.push({ ...candidate, corner });
     }
   }
   return labels;

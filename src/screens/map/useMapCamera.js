@@ -8,7 +8,7 @@ import { getCameraFromRegion } from '../../utils/viewport';
 
 /** @typedef {import('../../utils/viewport').Camera} Camera */
 
-export const DEFAULT_ZOOM = 17;
+const DEFAULT_ZOOM = 17;
 const INITIAL_CAMERA = { centre: CENTRAL_LONDON, zoom: DEFAULT_ZOOM };
 const ANIMATION_DURATION_MS = 350;
 // On Android a change of mapPadding cancels a running animation, so the camera moves after it.
@@ -27,7 +27,8 @@ export function useMapCamera() {
   const { width } = useSafeAreaFrame();
   const { position } = useDeviceLocation().location;
   const isMotionReduced = useReducedMotion();
-  const [isMapReady, setIsMapReady] = useState(false);
+  // Android rebuilds the map on return from another screen, and drops camera commands until it is ready again.
+  const [readyCount, setReadyCount] = useState(0);
   const [hasPanned, setHasPanned] = useState(false);
   const [camera, setCamera] = useState(INITIAL_CAMERA);
   const [targetCamera, setTargetCamera] = useState(null);
@@ -41,7 +42,7 @@ export function useMapCamera() {
   }
 
   useEffect(() => {
-    if (!isMapReady || !targetCamera) {
+    if (readyCount === 0 || !targetCamera) {
       return undefined;
     }
     const mapCamera = { center: toMapCoordinate(targetCamera.centre), zoom: targetCamera.zoom };
@@ -53,19 +54,20 @@ export function useMapCamera() {
       }
     }, PADDING_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isMapReady, targetCamera, isMotionReduced]);
+  }, [readyCount, targetCamera, isMotionReduced]);
 
   function trackRegion(region, details) {
     setCamera(getCameraFromRegion(region, width));
     if (details?.isGesture) {
       setHasPanned(true);
+      setTargetCamera(null);
     }
   }
 
   const cameraProps = {
     ref: mapRef,
     initialCamera: INITIAL_CAMERA,
-    onMapReady: () => setIsMapReady(true),
+    onMapReady: () => setReadyCount((count) => count + 1),
     onRegionChangeComplete: trackRegion,
   };
   return { camera, moveCamera, cameraProps };

@@ -24,7 +24,7 @@ export function MiniMap({ spot }) {
   const now = useNow();
   const { permits } = usePermits();
   const { width } = useSafeAreaFrame();
-  const palette = useTheme().map;
+  const { colours, map: palette } = useTheme();
   const isFocused = useIsFocused();
 
   const camera = { centre: spot, zoom: MAP_ZOOM };
@@ -37,7 +37,7 @@ export function MiniMap({ spot }) {
       accessible
       role="img"
       aria-label="Map of where you parked"
-      style={[styles.map, { backgroundColor: palette.land }]}
+      style={[styles.map, { backgroundColor: palette.land, borderColor: colours.surface }]}
     >
       <BaseMap initialCamera={camera} scrollEnabled={false} zoomEnabled={false}>
         <SegmentLines
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
   map: {
     height: MAP_HEIGHT,
     overflow: 'hidden',
+    borderWidth: 1,
     borderTopLeftRadius: RADIUS.large,
     borderTopRightRadius: RADIUS.large,
     pointerEvents: 'none',

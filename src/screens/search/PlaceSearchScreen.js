@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
@@ -48,6 +48,12 @@ export function PlaceSearchScreen({ navigation }) {
   const hasNoRecents = isLoaded && recentSearches.length === 0;
   const emptyState = findEmptyState({ isOnline, query, resultCount: results.length, hasNoRecents });
 
+  // The first search loads the index. Doing that now keeps the pause out of the driver's typing.
+  useEffect(
+    () => navigation.addListener('transitionEnd', () => searchPlaces('a')),
+    [navigation, searchPlaces],
+  );
+
   function showOnMap(search) {
     addRecentSearch(search);
     const target = { label: search.label, lat: search.lat, lng: search.lng };
@@ -71,7 +77,7 @@ export function PlaceSearchScreen({ navigation }) {
         <SearchField
           label={getSearchPrompt(isOnline)}
           value={isOnline ? text : ''}
-          readOnly={!isOnline}
+          editable={isOnline}
           autoFocus={isOnline}
           onChangeText={setText}
           onSubmitEditing={() => results.length > 0 && selectResult(results[0])}

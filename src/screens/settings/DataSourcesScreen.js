@@ -45,7 +45,7 @@ function SourceList({ sources }) {
             {joinDetails([source.dataset, source.retrieved_on && formatDate(source.retrieved_on)])}
           </AppText>
           <AppText variant="detail" colour="secondary">
-            {joinDetails([source.attribution, source.licence])}
+            {`${source.attribution}\n${source.licence}`}
           </AppText>
         </View>
       ))}

@@ -45,7 +45,7 @@ export const STATEMENTS = {
       {
         icon: 'delete-outline',
         heading: 'Starting afresh',
-        text: '“Clear local data” in Settings removes everything from this phone and replaces the random code.',
+        text: '“Clear local data” in Settings removes your spot, permits, searches, reports and saved rules from this phone, and replaces the random code.',
       },
     ],
   },

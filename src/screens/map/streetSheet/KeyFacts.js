@@ -4,7 +4,10 @@ import { RADIUS } from '../../../theme/layout';
 import { useTheme } from '../../../theme/useTheme';
 import { CONFIDENCE_BADGES } from '../../../utils/confidenceText';
 import { formatTimeLimit } from '../../../utils/formatText';
+import { formatDate } from '../../../utils/formatTime';
 import { formatRulePrice } from '../../../utils/ruleText';
+
+const MAX_FACT_COUNT = 3;
 
 function listFacts(segment, { status, rule, maxStayMinutes }) {
   const facts = {
@@ -13,8 +16,11 @@ function listFacts(segment, { status, rule, maxStayMinutes }) {
     Permit: status === 'permit' && rule.permit_zone,
     'Max stay': maxStayMinutes && formatTimeLimit(maxStayMinutes),
     Confidence: CONFIDENCE_BADGES[segment.confidence].label,
+    Verified: formatDate(segment.last_verified),
   };
-  return Object.entries(facts).filter(([, value]) => value);
+  return Object.entries(facts)
+    .filter(([, value]) => value)
+    .slice(0, MAX_FACT_COUNT);
 }
 
 /**
@@ -26,7 +32,7 @@ export function KeyFacts({ segment, period }) {
   return (
     <View style={styles.facts}>
       {listFacts(segment, period).map(([name, value]) => (
-        <View key={name} accessible style={[styles.fact, { backgroundColor: colours.background }]}>
+        <View key={name} accessible style={[styles.fact, { backgroundColor: colours.field }]}>
           <AppText variant="detail" colour="secondary">
             {name}
           </AppText>

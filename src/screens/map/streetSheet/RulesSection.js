@@ -22,10 +22,12 @@ import { groupRulesByTerms, listUnexpiredRules } from './ruleGroups';
 import { TermRow } from './TermRow';
 
 function listTerms(rule) {
+  const priceName =
+    rule.price_per_hour_max_pence > rule.price_per_hour_pence ? 'Per hour, by vehicle' : 'Per hour';
   const terms = [
     {
       icon: 'cash',
-      name: 'Per hour',
+      name: priceName,
       value: formatRulePrice(rule) ?? (rule.kind === 'paid' && 'See the sign'),
     },
     { icon: 'timer-sand', name: 'Max stay', value: rule.max_stay_min && formatTimeLimit(rule.max_stay_min) },
