@@ -1,6 +1,7 @@
 import { selectDataDirectory } from '../scripts/dataDirectory.mjs';
 import { runScript } from '../scripts/runScript.mjs';
-import { buildPlaceIndex, runServerScript } from '../scripts/serverPackage.mjs';
+import { runServerScript } from '../scripts/serverPackage.mjs';
+import { preparePlaceIndex } from './launcher/placeIndex.mjs';
 import { getFreePorts } from './launcher/ports.mjs';
 import { runServices } from './launcher/services.mjs';
 
@@ -19,6 +20,6 @@ await runScript(async () => {
   const dataDirectory = await selectDataDirectory();
   runServerScript('migrate');
   importData(dataDirectory);
-  buildPlaceIndex(dataDirectory);
+  await preparePlaceIndex(dataDirectory);
   await runServices('npm --silent --prefix server start', ports);
 });

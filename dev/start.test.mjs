@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { test } from 'node:test';
-import { createTemporaryProject } from '../scripts/testSupport/temporaryProject.mjs';
+import { createRealData, createTemporaryProject } from '../scripts/testSupport/temporaryProject.mjs';
 import { createTestDatabase } from '../server/test/support/database.js';
 import { waitUntil } from '../server/test/support/waitUntil.js';
 
@@ -96,6 +96,18 @@ test("dev reports one borough's bad file and still starts", async (context) => {
   const { output } = await runUntilReady(project, 'dev/start.mjs', await createDatabaseEnvironment(context));
 
   assert.match(output, /wandsworth\/zones\.geojson.*The import is incomplete/s);
+});
+
+test('dev keeps the real place index while the database holds real data', async (context) => {
+  const project = await createProject(context);
+  const environment = await createDatabaseEnvironment(context);
+  createRealData(project, 'london');
+  await runUntilReady(project, 'dev/start.mjs', { ...environment, DATA_DIR: 'london' });
+
+  await runUntilReady(project, 'dev/start.mjs', environment);
+
+  const index = JSON.parse(readFileSync(project.resolvePath('assets/generated/placeIndex.json'), 'utf8'));
+  assert.equal(index.is_sample, false);
 });
 
 test('dev:fake serves segments without DATABASE_URL', async (context) => {

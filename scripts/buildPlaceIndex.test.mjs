@@ -1,14 +1,9 @@
 import assert from 'node:assert/strict';
-import { cpSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { createTemporaryProject } from './testSupport/temporaryProject.mjs';
+import { createRealData, createTemporaryProject } from './testSupport/temporaryProject.mjs';
 
 const SCRIPT_PATH = 'scripts/buildPlaceIndex.mjs';
-
-function createRealData(project, directory) {
-  cpSync(project.resolvePath('dev/sample-data'), project.resolvePath(directory), { recursive: true });
-  writeFileSync(project.resolvePath(`${directory}/manifest.json`), '{"is_sample":false}');
-}
 
 async function buildIndex(project, environment) {
   const { exitCode, output } = await project.startScript(SCRIPT_PATH, environment).exit;

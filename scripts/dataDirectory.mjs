@@ -4,7 +4,7 @@ import { OperatorError } from '../server/src/OperatorError.js';
 import { ROOT_DIRECTORY } from './runScript.mjs';
 import { loadServerConfig } from './serverPackage.mjs';
 
-const SAMPLE_DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/sample-data');
+export const SAMPLE_DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/sample-data');
 
 /**
  * Returns DATA_DIR (default server/data), or the sample's directory if it holds only hidden files or none.

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { OperatorError } from '../server/src/OperatorError.js';
 import { ChildProcessError, ROOT_DIRECTORY } from './runScript.mjs';
 
-const PLACE_INDEX_PATH = path.join(ROOT_DIRECTORY, 'assets/generated/placeIndex.json');
+export const PLACE_INDEX_PATH = path.join(ROOT_DIRECTORY, 'assets/generated/placeIndex.json');
 
 function assertServerPackagesInstalled() {
   const serverDirectory = path.join(ROOT_DIRECTORY, 'server');

@@ -1,4 +1,5 @@
 // The fake's segments take their geometry from the sample, so that its place index leads to them.
+import { createRule } from '../../server/src/import/parsers/rule.js';
 import { WESTMINSTER } from '../sample-data/generator/areas.mjs';
 import { createOrders } from '../sample-data/generator/orders.mjs';
 import { projectToWgs84 } from '../sample-data/generator/projection.mjs';
@@ -9,20 +10,6 @@ const WEEKDAY_HOURS = { days: [1, 2, 3, 4, 5], start_time: '08:30', end_time: '1
 const HOURS_BY_ZONE = {
   B: { ...WEEKDAY_HOURS, start_time: '10:00', end_time: '12:00' },
   M: { ...WEEKDAY_HOURS, start_time: '15:00', end_time: '16:00' },
-};
-
-const DEFAULT_RULE = {
-  subtype: null,
-  days: [1, 2, 3, 4, 5, 6, 7],
-  start_time: '00:00',
-  end_time: '24:00',
-  price_per_hour_pence: null,
-  price_per_hour_max_pence: null,
-  max_stay_min: null,
-  no_return_min: null,
-  permit_zone: null,
-  valid_from: null,
-  valid_to: null,
 };
 
 const DEFAULT_SEGMENT = {
@@ -88,7 +75,7 @@ function createKerbSegment({ line, typeName, fields }) {
     sources: ['council_order'],
     space_count: fields.no_of_spaces ?? null,
     payment_code: fields.pbp_code?.toString() ?? null,
-    rules: rule ? [{ ...DEFAULT_RULE, id: `${id}:1`, segment_id: id, ...rule }] : [],
+    rules: rule ? [{ id: `${id}:1`, segment_id: id, ...createRule(rule) }] : [],
   });
 }
 

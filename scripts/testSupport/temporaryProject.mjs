@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, mkdtempSync, realpathSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, realpathSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { ROOT_DIRECTORY } from '../runScript.mjs';
@@ -59,4 +59,10 @@ export function createTemporaryProject(context) {
   }
 
   return { resolvePath, startScript };
+}
+
+/** Copies the sample to `directory`, with a manifest that declares it real. */
+export function createRealData(project, directory) {
+  cpSync(project.resolvePath('dev/sample-data'), project.resolvePath(directory), { recursive: true });
+  writeFileSync(project.resolvePath(`${directory}/manifest.json`), '{"is_sample":false}');
 }
