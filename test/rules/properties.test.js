@@ -12,7 +12,7 @@ import {
 import { ZONE_ONLY_STREET } from './support/fixtures';
 import { findFirstOverstayMinute, listMinutesUntilChange, listReferenceMinutes } from './support/reference';
 
-const RUN_OPTIONS = { seed: 20270328, numRuns: 200 };
+const RUN_OPTIONS = { seed: 20270328, numRuns: 300 };
 
 describe.each([
   ['spring', new Date('2027-03-28T01:00Z')],

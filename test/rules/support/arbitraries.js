@@ -50,7 +50,11 @@ export function createSegmentArbitrary(anchor) {
       .slice(0, 10),
   );
   const rule = fc.record({
-    kind: fc.constantFrom(...Object.keys(RULE_KINDS), 'free', 'paid', 'permit'),
+    // Most kinds prohibit parking, so without this weighting few stays would be allowed.
+    kind: fc.oneof(
+      fc.constantFrom(...Object.keys(RULE_KINDS)),
+      fc.constantFrom('paid', 'free', 'permit', 'unknown'),
+    ),
     days: fc.subarray(EVERY_DAY, { minLength: 1 }),
     start_time: timeOfDay,
     end_time: timeOfDay.map((time) => (time === '00:00' ? '24:00' : time)),
