@@ -16,16 +16,12 @@ async function createBlockReader(filePath) {
   return () => blocks;
 }
 
-async function collectNodeIds(blocks, isWayIncluded) {
-  const nodeIds = [];
+async function collectWays(blocks, isWayIncluded) {
+  const wayLists = [];
   for await (const elements of blocks) {
-    for (const { type, tags, refs } of elements) {
-      if (type === 'way' && tags && isWayIncluded(tags)) {
-        refs.forEach((nodeId) => nodeIds.push(nodeId));
-      }
-    }
+    wayLists.push(elements.filter(({ type, tags }) => type === 'way' && tags && isWayIncluded(tags)));
   }
-  return nodeIds;
+  return wayLists.flat();
 }
 
 function getWayCoordinates(way, positionIndex) {
@@ -40,7 +36,7 @@ function getWayCoordinates(way, positionIndex) {
  * Yields the tagged nodes and ways of a PBF or Overpass JSON file that pass the filters. Positions are longitude
  * first. A way's `coordinates` is null if the file lacks one of its nodes.
  *
- * A first pass lists the nodes of the included ways, so that the second keeps no other position in memory.
+ * A first pass collects the included ways, so that the second keeps only their nodes' positions in memory.
  * @param {string} filePath
  * @param {{ isWayIncluded: (tags: OsmTags) => boolean, isNodeIncluded?: (tags: OsmTags) => boolean }} filters
  * @returns {AsyncGenerator<OsmNode | OsmWay>}
@@ -48,20 +44,22 @@ function getWayCoordinates(way, positionIndex) {
  */
 export async function* readOsmElements(filePath, { isWayIncluded, isNodeIncluded = () => false }) {
   const readBlocks = await createBlockReader(filePath);
-  const positionIndex = new NodePositionIndex(await collectNodeIds(readBlocks(), isWayIncluded));
+  const ways = await collectWays(readBlocks(), isWayIncluded);
+  const positionIndex = new NodePositionIndex(ways.flatMap((way) => way.refs));
 
   for await (const elements of readBlocks()) {
-    for (const element of elements) {
-      const { type, id, tags } = element;
-      if (type === 'node') {
-        positionIndex.addNode(element);
-      }
-      if (type === 'node' && tags && isNodeIncluded(tags)) {
-        yield { type, id, tags, coordinates: [element.lon, element.lat] };
-      }
-      if (type === 'way' && tags && isWayIncluded(tags)) {
-        yield { type, id, tags, coordinates: getWayCoordinates(element, positionIndex) };
-      }
+    const nodes = elements.filter((element) => element.type === 'node');
+    nodes.forEach((node) => positionIndex.addNode(node));
+    yield* nodes
+      .filter(({ tags }) => tags && isNodeIncluded(tags))
+      .map(({ type, id, tags, lon, lat }) => ({ type, id, tags, coordinates: [lon, lat] }));
+    // Every node precedes the first way.
+    if (elements.at(-1)?.type === 'way') {
+      break;
     }
+  }
+
+  for (const way of ways) {
+    yield { type: way.type, id: way.id, tags: way.tags, coordinates: getWayCoordinates(way, positionIndex) };
   }
 }

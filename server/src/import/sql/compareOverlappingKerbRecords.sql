@@ -10,7 +10,7 @@ WITH neighbours AS MATERIALIZED (
   JOIN staged_kerb_records AS second ON first.id < second.id AND ST_DWithin(first.geometry, second.geometry, 4)
   -- A line drawn at the kerb is half a bay's depth from the bay's centre line. The opposite kerb is farther.
   CROSS JOIN greatest(1.5, first.half_depth_metres + 0.5, second.half_depth_metres + 0.5) AS tolerance
-  WHERE first.rules <> second.rules
+  WHERE first.rules <> second.rules AND ST_Distance(first.geometry, second.geometry) <= tolerance
 ),
 -- They must share 2 m, or most of a shorter record. The buffer's flat ends exclude records that merely touch.
 overlapping_pairs AS MATERIALIZED (

@@ -16,7 +16,7 @@ CREATE TEMPORARY TABLE staged_ways (
   geometry geometry NOT NULL
 );
 
-CREATE FUNCTION pg_temp.project_geojson(geojson json, srid integer) RETURNS geometry LANGUAGE sql STABLE AS $$
+CREATE FUNCTION pg_temp.project_geojson(geojson jsonb, srid integer) RETURNS geometry LANGUAGE sql STABLE AS $$
   SELECT ST_Transform(ST_SetSRID(ST_Force2D(ST_GeomFromGeoJSON(geojson::text)), srid), 27700)
 $$;
 

@@ -1,11 +1,17 @@
 -- Splits the ways at junctions and borough edges, and assigns each link to the borough that holds its midpoint.
 -- It runs once for all boroughs, so that neighbours agree on where a way is cut.
 
+CREATE INDEX ON staged_ways USING gist (geometry);
+
+CREATE TEMPORARY TABLE boroughs_near_ways AS
+SELECT id, geometry
+FROM staged_boroughs
+WHERE geometry && (SELECT ST_Extent(geometry)::geometry FROM staged_ways);
+
 CREATE TEMPORARY TABLE borough_cells AS
-SELECT id AS borough_id, ST_Subdivide(geometry, 32) AS geometry FROM staged_boroughs;
+SELECT id AS borough_id, ST_Subdivide(geometry, 32) AS geometry FROM boroughs_near_ways;
 
 CREATE INDEX ON borough_cells USING gist (geometry);
-CREATE INDEX ON staged_ways USING gist (geometry);
 
 CREATE TEMPORARY TABLE street_links AS
 WITH vertices AS (
@@ -16,7 +22,7 @@ WITH vertices AS (
   FROM staged_ways, ST_DumpPoints(ST_AddMeasure(geometry, 0, 1)) AS vertex
 ),
 borough_edges AS MATERIALIZED (
-  SELECT ST_Subdivide(ST_Boundary(geometry), 8) AS geometry FROM staged_boroughs
+  SELECT ST_Subdivide(ST_Boundary(geometry), 8) AS geometry FROM boroughs_near_ways
 ),
 cuts AS (
   SELECT way_id, fraction FROM vertices WHERE use_count > 1 AND fraction > 0 AND fraction < 1

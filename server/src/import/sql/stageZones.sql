@@ -8,7 +8,7 @@ SELECT
     ST_CollectionExtract(pg_temp.project_geojson(geometry, srid), 3),
     'method=structure keepcollapsed=false'
   )
-FROM json_to_recordset($1) AS zone (
+FROM jsonb_to_recordset($1) AS zone (
   zone_code text, confidence confidence, week_minutes int4multirange, has_event_days boolean, rules jsonb,
-  source_text text, last_verified date, geometry json, srid integer
+  source_text text, last_verified date, geometry jsonb, srid integer
 );

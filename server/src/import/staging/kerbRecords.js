@@ -45,8 +45,8 @@ export function createKerbRecordConverter(file, boroughBounds, { mapRecord, idPr
     recordHashes.add(recordHash);
 
     const rows = lines.slice(0, maxLineCount).map(({ line, halfDepthMetres }) => ({
-      ...record,
       id: createSegmentId(sourceId),
+      ...record,
       week_minutes: formatWeekMinutes(hours),
       last_verified: record.last_verified ?? file.retrievedOn,
       half_depth_metres: halfDepthMetres,

@@ -1,9 +1,10 @@
+import { Readable } from 'node:stream';
 import { OperatorError } from '../../OperatorError.js';
 import { FileError } from '../FileError.js';
 import { runSqlFile } from '../session.js';
 import { RecordTally } from './RecordTally.js';
 
-const BATCH_ROW_COUNT = 2000;
+const BATCH_ROW_COUNT = 500;
 const PROGRESS_RECORD_COUNT = 50_000;
 
 // SQLSTATE classes 22, 23 and 54 are a bad, conflicting or oversized value. PostGIS reports a bad geometry as XX000.
@@ -37,6 +38,22 @@ function convertAtLocation(filePath, record, convertRecord) {
   }
 }
 
+async function* generateBatches(file, tally, { records, convertRecord, onProgress }) {
+  const pendingRows = [];
+  for await (const record of records) {
+    const conversion = convertAtLocation(file.filePath, record, convertRecord);
+    tally.addRecord(conversion);
+    conversion.rows?.forEach((row) => pendingRows.push(row));
+    if (pendingRows.length >= BATCH_ROW_COUNT) {
+      yield pendingRows.splice(0);
+    }
+    if (tally.readCount % PROGRESS_RECORD_COUNT === 0) {
+      onProgress(`Read ${tally.readCount.toLocaleString('en-GB')} records of ${file.relativePath}`);
+    }
+  }
+  yield pendingRows;
+}
+
 /**
  * Converts a file's records and inserts them in batches.
  * @template Record
@@ -52,20 +69,14 @@ function convertAtLocation(filePath, record, convertRecord) {
  */
 export async function stageRecords(client, file, { records, convertRecord, sqlName, onProgress }) {
   const tally = new RecordTally(file.relativePath);
-  const pendingRows = [];
   onProgress(`Reading ${file.relativePath}`);
 
-  for await (const record of records) {
-    const conversion = convertAtLocation(file.filePath, record, convertRecord);
-    tally.addRecord(conversion);
-    conversion.rows?.forEach((row) => pendingRows.push(row));
-    if (pendingRows.length >= BATCH_ROW_COUNT) {
-      await insertRows(client, file.filePath, sqlName, pendingRows.splice(0));
-    }
-    if (tally.readCount % PROGRESS_RECORD_COUNT === 0) {
-      onProgress(`Read ${tally.readCount.toLocaleString('en-GB')} records of ${file.relativePath}`);
-    }
+  // The stream reads ahead, so the next batch is converted while the database inserts this one.
+  const batches = Readable.from(generateBatches(file, tally, { records, convertRecord, onProgress }), {
+    highWaterMark: 1,
+  });
+  for await (const rows of batches) {
+    await insertRows(client, file.filePath, sqlName, rows);
   }
-  await insertRows(client, file.filePath, sqlName, pendingRows);
   return tally;
 }
