@@ -39,6 +39,7 @@ const CLASSIFICATIONS = [
   { uses: ['disabled', 'ev'], kind: 'reserved', subtype: 'other' },
   { uses: ['disabled'], kind: 'disabled' },
   { uses: ['ev', 'permit'], kind: 'ev', subtype: 'permit_only' },
+  { uses: ['ev', 'paid'], kind: 'ev', subtype: 'paid' },
   { uses: ['ev'], kind: 'ev' },
   ...['no_waiting', 'no_loading'].flatMap((prohibition) => [
     ...['paid', 'permit', 'shared', 'limited', 'free', 'unrestricted'].map((use) => ({

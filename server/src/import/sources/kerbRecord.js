@@ -44,7 +44,10 @@ function resolveRules({ restriction, tariffText, paymentCode, sourceText }) {
   if (price === null || isFreeContradicted) {
     return { unparsedText: joinTexts([sourceText, tariffText]) };
   }
-  const rules = restriction && createKerbRules({ ...restriction, price });
+  // An EV bay that takes payment must not read as free to an EV driver.
+  const impliedUses = kind === 'ev' && (tariffText ?? paymentCode) ? ['paid'] : [];
+  const rules =
+    restriction && createKerbRules({ ...restriction, uses: [...restriction.uses, ...impliedUses], price });
   return rules ? { rules } : { unparsedText: sourceText ?? EMPTY_RECORD_TEXT };
 }
 

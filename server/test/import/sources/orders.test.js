@@ -73,6 +73,12 @@ for (const [segmentType, cases] of Object.entries(CASES_BY_SEGMENT_TYPE)) {
   });
 }
 
+test('marks an EV bay that has a tariff as paid', () => {
+  const { rules } = mapText('Electric Vehicle Charging Only', { tariff: '£2.00 per hour' });
+
+  assert.equal(formatRules(rules), 'ev/paid all week');
+});
+
 for (const text of [
   TIMES,
   'No waiting',
