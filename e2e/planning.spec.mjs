@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
-import { PERMIT_BAY, SHARED_BAY, TWO_HOUR_BAY } from './support/database.mjs';
+import { PERMIT_BAY, SHARED_BAY } from './support/database.mjs';
 import { STROKES, test } from './support/fixtures.mjs';
 
 test('a stay that runs past the paid hours gives its phases and cost', async ({ app }) => {
-  await app.launchAt(TWO_HOUR_BAY, { time: '17:30' });
+  await app.launchAt(SHARED_BAY, { time: '17:30' });
 
-  await app.pressButton(/^Plan a stay/);
+  await app.openPlanner();
   await app.chooseOption('4 h');
   await app.pressButton('Show 17:30–21:30');
   await app.tapDevicePosition();
@@ -34,7 +34,7 @@ test('the nearest parking opens its sheet, which copies the pay by phone code', 
   const bay = await app.launchAt(SHARED_BAY);
   await context.grantPermissions(['geolocation', 'clipboard-read', 'clipboard-write']);
 
-  await app.pressButton('Nearby parking');
+  await app.openNearby();
   await page
     .getByRole('button', { name: /min walk$/ })
     .first()

@@ -18,7 +18,7 @@ async function recordJourney(app) {
   await app.openTab('Map');
   await app.searchFor('WC2N 9AA');
   await app.pressButton(/^WC2N 9AA,/);
-  await app.pressButton('Nearby parking');
+  await app.openNearby();
   await app.expectText(/min walk/);
   return urls;
 }

@@ -14,7 +14,7 @@
 /* Phones draw neither a focus ring on text fields nor react-native-web's teal switch thumb. */
 input,
 textarea,
-[tabindex='-1'] {
+div[tabindex]:not([role='radio'], [role='tab']) {
   outline: none;
 }
 

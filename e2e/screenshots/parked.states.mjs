@@ -55,7 +55,7 @@ captureState('parked-own-time', 'Set 20:05', async (app) => {
 captureState('parked-replacing', 'Replace your saved spot?', async (app, page) => {
   await app.parkAt(PERMIT_BAY, { time: '19:05' });
   await app.openTab('Map');
-  await app.pressButton('Nearby parking');
+  await app.openNearby();
   await page
     .getByRole('button', { name: /min walk$/ })
     .nth(1)

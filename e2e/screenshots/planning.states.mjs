@@ -3,7 +3,7 @@ import { captureState, failRequests } from './captureState.mjs';
 
 async function openPlanner(app, pattern = SHARED_BAY, time = '10:00') {
   await app.launchAt(pattern, { time });
-  await app.pressButton(/^Plan a stay/);
+  await app.openPlanner();
 }
 
 async function planFourHours(app, time) {
@@ -47,17 +47,17 @@ captureState('plan-sheet-too-long', 'Too long for this bay', async (app) => {
 
 captureState('nearby-now', /min walk/, async (app) => {
   await app.launchAt(SHARED_BAY);
-  await app.pressButton('Nearby parking');
+  await app.openNearby();
 });
 
 captureState('nearby-stay', /min walk/, async (app) => {
   await planFourHours(app, '19:00');
-  await app.pressButton('Nearby parking');
+  await app.openNearby();
 });
 
 captureState('nearby-every-kerb', /min walk/, async (app) => {
   await app.launchAt(SHARED_BAY);
-  await app.pressButton('Nearby parking');
+  await app.openNearby();
   await app.chooseOption('Every kerb');
   await app.pressButton('Show more');
 });
@@ -65,13 +65,13 @@ captureState('nearby-every-kerb', /min walk/, async (app) => {
 captureState('nearby-empty', 'Nowhere we’re sure of', async (app) => {
   await app.launch({ position: { lat: 51.4, lng: 0.1 } });
   await app.waitForRules();
-  await app.pressButton('Nearby parking');
+  await app.openNearby();
 });
 
 captureState('nearby-failed', 'Try again', async (app, page) => {
   await failRequests(page, '**/segments?*');
   await app.launchAt(SHARED_BAY);
-  await app.pressButton('Nearby parking');
+  await app.openNearby();
 });
 
 captureState('permits-empty', 'Add a resident permit', openPermits);

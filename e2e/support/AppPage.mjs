@@ -62,7 +62,22 @@ export class AppPage {
   async tapDevicePosition() {
     const dot = await this.page.getByLabel('You are here').boundingBox();
     await this.page.mouse.click(dot.x + dot.width / 2, dot.y + dot.height / 2);
-    await this.expectText('I parked here');
+    await this.waitForSheet();
+  }
+
+  // Clicking in a sheet that is still off screen would make the browser scroll its container.
+  waitForSheet() {
+    return expect(this.page.getByRole('button', { name: 'Close' })).toBeInViewport({ ratio: 1 });
+  }
+
+  async openPlanner() {
+    await this.pressButton(/^Plan a stay/);
+    await this.waitForSheet();
+  }
+
+  async openNearby() {
+    await this.pressButton('Nearby parking');
+    await this.waitForSheet();
   }
 
   getText(text) {

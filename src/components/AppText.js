@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { TEXT_STYLES } from '../theme/typography';
+import { MAX_TEXT_SCALE, TEXT_STYLES } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
 /**
@@ -9,5 +9,11 @@ import { useTheme } from '../theme/useTheme';
  */
 export function AppText({ variant = 'body', colour = 'text', style, ...textProps }) {
   const { colours } = useTheme();
-  return <Text style={[TEXT_STYLES[variant], { color: colours[colour] ?? colour }, style]} {...textProps} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={[TEXT_STYLES[variant], { color: colours[colour] ?? colour }, style]}
+      {...textProps}
+    />
+  );
 }

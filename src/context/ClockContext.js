@@ -1,12 +1,11 @@
-import { startOfMinute } from 'date-fns/startOfMinute';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useOnForeground } from '../hooks/useOnForeground';
-import { MINUTE_MS } from '../rules/londonTime';
+import { MINUTE_MS, truncateToMinute } from '../rules/londonTime';
 
 const ClockContext = createContext(null);
 
 function readCurrentMinute() {
-  return startOfMinute(new Date());
+  return truncateToMinute(new Date());
 }
 
 /**

@@ -3,6 +3,7 @@ import { useLatestSegment } from '../hooks/useLatestSegment';
 import { useReminderSync } from '../hooks/useReminderSync';
 import { useStoredState } from '../hooks/useStoredState';
 import { DEFAULT_LEAD_MINUTES, planReminder } from '../rules/reminder';
+import { getRuleSetKey } from '../rules/ruleSetKey';
 import { PARKED_SPOT } from '../services/storedValues';
 import { useNow } from './ClockContext';
 import { useNotificationPermission } from './NotificationPermissionContext';
@@ -25,6 +26,10 @@ function createSpot(segment, position, leadMinutes = DEFAULT_LEAD_MINUTES) {
     reminder_at: null,
     notification_id: null,
   };
+}
+
+function hasSameRules(first, second) {
+  return first.confidence === second.confidence && getRuleSetKey(first.rules) === getRuleSetKey(second.rules);
 }
 
 /** @param {import('react').PropsWithChildren} props */
@@ -55,7 +60,7 @@ export function ParkedSpotProvider({ children }) {
     if (!spot || segment === spot.segment) {
       return;
     }
-    if (JSON.stringify(segment.rules) !== JSON.stringify(spot.segment.rules)) {
+    if (!hasSameRules(segment, spot.segment)) {
       showToast('The rules where you parked have changed');
     }
     updateSpot((current) => (current?.segment_id === segment.id ? { ...current, segment } : current));

@@ -129,3 +129,17 @@ export function buildTimeline(segment, { startAt, endAt }, { now = startAt, perm
   }
   return periods;
 }
+
+/**
+ * Joins consecutive periods of the same status, whatever their rules.
+ * @param {Period[]} periods
+ * @returns {Pick<Period, 'startMs' | 'endMs' | 'status'>[]}
+ */
+export function mergeByStatus(periods) {
+  const changes = periods.filter((period, index) => period.status !== periods[index - 1]?.status);
+  return changes.map(({ startMs, status }, index) => ({
+    startMs,
+    endMs: changes[index + 1]?.startMs ?? periods.at(-1).endMs,
+    status,
+  }));
+}

@@ -1,4 +1,5 @@
 import createClient from 'openapi-fetch';
+import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 import { formatTileBbox } from '../utils/tiles';
 import { boroughListSchema, boroughSchema, streetListSchema } from './apiSchemas';
 import { segmentListSchema } from './tileEncoding';
@@ -23,17 +24,12 @@ const REQUEST_TIMEOUT_MS = 10_000;
 // Aborting is not enough: on Android, Expo's fetch never settles the read of a body that is cut off.
 async function sendRequest(method, path, options) {
   const controller = new AbortController();
-  let timer;
-  const timeout = new Promise((_resolve, reject) => {
-    timer = setTimeout(() => {
-      reject(new Error(`Request to ${path} timed out after ${REQUEST_TIMEOUT_MS} ms`));
-      controller.abort();
-    }, REQUEST_TIMEOUT_MS);
-  });
+  const request = method(path, { ...options, signal: controller.signal });
   try {
-    return await Promise.race([method(path, { ...options, signal: controller.signal }), timeout]);
-  } finally {
-    clearTimeout(timer);
+    return await rejectAfterTimeout(request, REQUEST_TIMEOUT_MS, `Request to ${path}`);
+  } catch (error) {
+    controller.abort();
+    throw error;
   }
 }
 

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 
 const LAST_KNOWN_MAX_AGE_MS = 30_000;
 const POSITION_TIMEOUT_MS = 10_000;
@@ -30,20 +31,12 @@ export function readRecentPosition() {
 
 // getCurrentPositionAsync can hang indoors, and has no timeout of its own.
 async function readNewPosition(shouldPrompt) {
-  let timer;
-  const timeout = new Promise((resolve) => {
-    timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+  const request = Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.High,
+    // Closing Android's dialog is a return to the foreground, which would request the position again.
+    mayShowUserSettingsDialog: shouldPrompt,
   });
-  try {
-    const request = Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.High,
-      // Closing Android's dialog is a return to the foreground, which would request the position again.
-      mayShowUserSettingsDialog: shouldPrompt,
-    });
-    return toPosition(await Promise.race([request, timeout]));
-  } finally {
-    clearTimeout(timer);
-  }
+  return toPosition(await rejectAfterTimeout(request, POSITION_TIMEOUT_MS, 'Position request'));
 }
 
 /**
@@ -62,8 +55,8 @@ export async function readLocation({ shouldPrompt }) {
 
     const position = (await readRecentPosition()) ?? (await readNewPosition(shouldPrompt));
     // A grant of approximate location gives an accuracy of a kilometre or more on both platforms.
-    const isApproximate = position?.accuracyMetres > APPROXIMATE_ACCURACY_METRES;
-    return { status: position ? 'located' : 'unavailable', position, isApproximate };
+    const isApproximate = position.accuracyMetres > APPROXIMATE_ACCURACY_METRES;
+    return { status: 'located', position, isApproximate };
   } catch {
     return { status: 'unavailable', position: null };
   }

@@ -20,5 +20,7 @@ export const TEXT_STYLES = {
   wordmark: { fontFamily: 'AdventPro_600SemiBold', fontSize: 28, lineHeight: 34, letterSpacing: 0.4 },
 };
 
+export const MAX_TEXT_SCALE = 2;
+
 /** Caps text that must fit a fixed shape: map chips, the tab bar and chart axes. */
 export const COMPACT_TEXT_SCALE = 1.3;

@@ -1,6 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { getParkingDeadline } from '../rules/deadline';
 import { estimateCost, getStayStatus } from '../rules/stay';
+import { mergeByStatus } from '../rules/timeline';
 import { capitaliseText, formatPriceRange, formatTimeLimit } from './formatText';
 import { formatDuration, formatTime } from './formatTime';
 import { describePeriod, summariseStatus } from './statusText';
@@ -38,7 +39,7 @@ export function formatStayLength({ startAt, endAt }, now) {
 }
 
 function formatPhases(periods, stay) {
-  const phases = periods.filter((period, index) => period.status !== periods[index - 1]?.status);
+  const phases = mergeByStatus(periods);
   if (phases.length === 1) {
     return capitaliseText(`${PHASE_NAMES[phases[0].status]} for your whole stay`);
   }

@@ -64,6 +64,15 @@ describe('scheduling', () => {
     expect(listReminderTimes(notifications)).toEqual([getTuesdayAt('23:45')]);
   });
 
+  test('tells the driver when fresh data takes the reminder away', async () => {
+    const { server } = await renderParked();
+
+    server.segments = [createSegment({ confidence: 'low', rules: [SHARED_BAY_RULE] })];
+    await resumeApp();
+
+    expect(screen.getByText('The rules where you parked have changed')).toBeOnTheScreen();
+  });
+
   test('does not cancel a due reminder, which Android may still deliver', async () => {
     const { notifications } = await renderParked();
 

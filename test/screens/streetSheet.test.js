@@ -6,13 +6,14 @@ import { advanceTime } from '../support/device';
 import { getTuesdayAt, pressButton, renderApp, SHARED_BAY_RULE, tapMap } from '../support/renderApp';
 import { AT_ANY_TIME, createRule, createSegment } from '../support/segments';
 
+function createUnknownRule(subtype) {
+  return createRule({ kind: 'unknown', subtype, ...AT_ANY_TIME });
+}
+
 const ZONE_STREET = {
   segment_type: 'street',
   confidence: 'medium',
-  rules: [
-    createRule({ kind: 'permit', subtype: 'zone' }),
-    createRule({ kind: 'unknown', subtype: 'zone_only', ...AT_ANY_TIME }),
-  ],
+  rules: [createRule({ kind: 'permit', subtype: 'zone' }), createUnknownRule('zone_only')],
 };
 
 async function openSheet(segmentFields, time) {
@@ -50,6 +51,23 @@ test('explains why a street known only by its zone is unknown in the evening', a
 
   expect(screen.getByText('Zone controls resume Wed 08:30')).toBeOnTheScreen();
   expect(screen.getByText(/not where the double yellows/)).toBeOnTheScreen();
+});
+
+test.each([
+  [
+    'event days beside the zone',
+    { ...ZONE_STREET, rules: [...ZONE_STREET.rules, createUnknownRule('event_day')] },
+    /on event days/,
+  ],
+  [
+    'a red route, though its confidence is low',
+    { confidence: 'low', rules: [createUnknownRule('red_route')] },
+    /red route/,
+  ],
+])('gives %s as a reason for unknown', async (_name, segmentFields, expectedText) => {
+  await openSheet(segmentFields, getTuesdayAt('19:05'));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('says when nothing changes this week', async () => {

@@ -3,14 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TopFade } from '../../components/TopFade';
 import { useDeviceLocation } from '../../context/DeviceLocationContext';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { MapButtons } from './MapButtons';
 import { MapNotices } from './MapNotices';
-import { MapTopBar, TOP_BAR_HEIGHT } from './MapTopBar';
+import { MapTopBar, TOP_BAR_HEIGHTS } from './MapTopBar';
 import { NearbySheet } from './NearbySheet';
 import { ParkingMap } from './ParkingMap';
 import { PlanSheet } from './PlanSheet';
 import { Reticle } from './Reticle';
+import { SearchBar } from './SearchBar';
 import { useCollapsedSheetHeight } from './Sheet';
 import { SIGNS_BANNER_HEIGHT, SignsBanner } from './SignsBanner';
 import { StreetSheet } from './streetSheet/StreetSheet';
@@ -22,8 +24,9 @@ import { WelcomeDialog } from './WelcomeDialog';
 const SELECTION_ZOOM = 18;
 
 // The padding keeps the map's centre and Google's logo clear of the controls and the sheet.
-function useMapPadding(isSheetOpen) {
-  const top = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
+function useMapPadding({ isSheetOpen, hasSearchBar }) {
+  const top =
+    useSafeAreaInsets().top + (hasSearchBar ? TOP_BAR_HEIGHTS.withSearch : TOP_BAR_HEIGHTS.withoutSearch);
   const sheetHeight = useCollapsedSheetHeight();
   const controlsHeight = useTabBarInset() + SIGNS_BANNER_HEIGHT;
   const bottom = isSheetOpen ? sheetHeight : controlsHeight;
@@ -38,7 +41,10 @@ export function MapScreen({ route }) {
   const { location } = useDeviceLocation();
   const { camera, moveCamera, cameraProps } = useMapCamera();
   const { sheet, selectedSegment, setSheet, closeSheet } = useMapSheet();
-  const padding = useMapPadding(sheet !== null);
+  const isSheetOpen = sheet !== null;
+  // On a short screen, the search bar and a sheet together would leave no map.
+  const hasSearchBar = !(useIsShortScreen() && isSheetOpen);
+  const padding = useMapPadding({ isSheetOpen, hasSearchBar });
   const visible = useVisibleSegments(camera, padding);
 
   const [shownTarget, setShownTarget] = useState(null);
@@ -71,11 +77,14 @@ export function MapScreen({ route }) {
       {selectedSegment && !location.position && <Reticle padding={padding} />}
       <TopFade hasBlur />
       <MapTopBar
-        placeLabel={markedPlace?.label}
-        onClearPlace={() => setMarkedPlace(null)}
+        searchBar={
+          hasSearchBar && (
+            <SearchBar placeLabel={markedPlace?.label} onClearPlace={() => setMarkedPlace(null)} />
+          )
+        }
         onPlanStay={() => setSheet({ type: 'plan' })}
       >
-        <MapNotices visible={visible} isSheetOpen={sheet !== null} />
+        <MapNotices visible={visible} isSheetOpen={isSheetOpen} />
       </MapTopBar>
       {!sheet && <SignsBanner />}
       {!sheet && (

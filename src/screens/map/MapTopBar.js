@@ -6,21 +6,20 @@ import { useStay } from '../../context/StayContext';
 import { SCREEN_MARGIN } from '../../theme/layout';
 import { formatStayLength, formatStayRange } from '../../utils/stayText';
 import { LegendChip } from './LegendChip';
-import { SearchBar } from './SearchBar';
 
-export const TOP_BAR_HEIGHT = 104;
+export const TOP_BAR_HEIGHTS = { withSearch: 104, withoutSearch: 64 };
 
 /**
  * The search bar and the chips. `children` go beneath them.
- * @param {import('react').PropsWithChildren<{ placeLabel?: string, onClearPlace: () => void, onPlanStay: () => void }>} props
+ * @param {import('react').PropsWithChildren<{ searchBar: import('react').ReactNode, onPlanStay: () => void }>} props
  */
-export function MapTopBar({ placeLabel, onClearPlace, onPlanStay, children }) {
+export function MapTopBar({ searchBar, onPlanStay, children }) {
   const insets = useSafeAreaInsets();
   const now = useNow();
   const { stay, setStay } = useStay();
   return (
     <View style={[styles.bar, { top: insets.top + 8 }]}>
-      <SearchBar placeLabel={placeLabel} onClearPlace={onClearPlace} />
+      {searchBar}
       <View style={styles.chips}>
         <Chip
           label={`Plan a stay. Showing ${stay ? formatStayRange(stay, now) : 'now'}`}

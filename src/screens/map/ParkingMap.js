@@ -39,11 +39,11 @@ export function ParkingMap({
   const { spot } = useParkedSpot();
   const query = useParkingQuery();
   const evaluateSegment = useMemo(() => createEvaluator(query), [query]);
-  const pins = [spot, markedPlace].filter(Boolean);
-  // A label could cover the selected bay.
-  const labels = selectedSegment
-    ? []
-    : selectBayLabels(segments, { evaluateSegment, camera: currentCamera, pins });
+  const labels = useMemo(() => {
+    const pins = [spot, markedPlace].filter(Boolean);
+    // A label could cover the selected bay.
+    return selectedSegment ? [] : selectBayLabels(segments, { evaluateSegment, camera: currentCamera, pins });
+  }, [segments, selectedSegment, evaluateSegment, currentCamera, spot, markedPlace]);
 
   function selectTappedSegment({ nativeEvent }) {
     // A marker's press also reaches the map.

@@ -37,7 +37,6 @@ function listAllLengths(stay) {
     ...hourLengths.sort((first, second) => first.value - second.value),
     { value: getOvernightDeparture(stay) - stay.startAt, label: 'Overnight' },
     { value: DAY_MS, label: '1 day' },
-    { value: 2 * DAY_MS, label: '2 days' },
     { value: 3 * DAY_MS, label: '3 days' },
   ];
 }

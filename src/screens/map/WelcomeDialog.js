@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Legend } from '../../components/Legend';
 import { ListRow } from '../../components/ListRow';
@@ -25,15 +24,13 @@ export function WelcomeDialog() {
   return (
     <ConfirmDialog
       title="Can I park here?"
-      message="Kerblight colours each kerb by what you can do there right now. If we’re not sure, it’s grey."
+      message="Each kerb’s colour tells you. If we’re not sure, it’s grey."
       confirmLabel="Use my location"
       cancelLabel="Not now"
       onConfirm={requestLocation}
       onClose={dismissDialog}
     >
-      <Card isOutlined>
-        <Legend />
-      </Card>
+      <Legend />
       <ListRow
         icon="navigation-variant"
         title="Start on your street"

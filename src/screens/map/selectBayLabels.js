@@ -11,8 +11,18 @@ import { getMetresPerPoint } from '../../utils/viewport';
 const MAX_LABEL_COUNT = 12;
 const MIN_LABEL_SPACING_POINTS = 96;
 const MIN_PIN_SPACING_POINTS = 64;
-// How far a label's middle lies from its bay, along each axis.
-const LABEL_OFFSET_POINTS = 16;
+
+// A label's clearance is measured at these points along it, relative to its bay.
+const SAMPLE_HEIGHT_POINTS = 14;
+const EV_SAMPLE_OFFSETS_POINTS = [16, 38];
+const PRICE_SAMPLE_OFFSETS_POINTS = [16, 42, 68];
+
+const PLACEMENTS = [
+  { corner: 'BottomLeft', verticalEdge: 'north', horizontalEdge: 'east' },
+  { corner: 'BottomRight', verticalEdge: 'north', horizontalEdge: 'west' },
+  { corner: 'TopLeft', verticalEdge: 'south', horizontalEdge: 'east' },
+  { corner: 'TopRight', verticalEdge: 'south', horizontalEdge: 'west' },
+];
 
 /** @typedef {import('../../utils/geometry').LatLng} LatLng */
 
@@ -56,21 +66,25 @@ function listCandidates(segments, evaluateSegment, centre) {
   return candidates.sort((first, second) => first.distanceMetres - second.distanceMetres);
 }
 
-// Puts the label where it is furthest from any line, so that it neither hides other bays nor takes their taps.
-function chooseCorner(position, segments, offsetMetres) {
-  const { west, south, east, north } = getBoundsAround(position, offsetMetres);
-  const options = [
-    { corner: 'BottomLeft', lat: north, lng: east },
-    { corner: 'BottomRight', lat: north, lng: west },
-    { corner: 'TopLeft', lat: south, lng: east },
-    { corner: 'TopRight', lat: south, lng: west },
-  ];
-  const searchBounds = getBoundsAround(position, 3 * offsetMetres);
-  const lines = segments.map(({ geometry }) => geometry).filter((line) => isLineInBounds(line, searchBounds));
-  const clearances = options.map((option) =>
-    Math.min(...lines.map((line) => findNearestPoint(line, option).distanceMetres)),
+function getClearanceMetres({ position, isEv }, { horizontalEdge, verticalEdge }, lines, metresPerPoint) {
+  const lat = getBoundsAround(position, SAMPLE_HEIGHT_POINTS * metresPerPoint)[verticalEdge];
+  const samples = (isEv ? EV_SAMPLE_OFFSETS_POINTS : PRICE_SAMPLE_OFFSETS_POINTS).map((offset) => ({
+    lat,
+    lng: getBoundsAround(position, offset * metresPerPoint)[horizontalEdge],
+  }));
+  return Math.min(
+    ...samples.flatMap((sample) => lines.map((line) => findNearestPoint(line, sample).distanceMetres)),
   );
-  return options[clearances.indexOf(Math.max(...clearances))].corner;
+}
+
+// Puts the label where it is furthest from any line, so that it neither hides other bays nor takes their taps.
+function chooseCorner(label, segments, metresPerPoint) {
+  const bounds = getBoundsAround(label.position, MIN_LABEL_SPACING_POINTS * metresPerPoint);
+  const lines = segments.map(({ geometry }) => geometry).filter((line) => isLineInBounds(line, bounds));
+  const clearances = PLACEMENTS.map((placement) =>
+    getClearanceMetres(label, placement, lines, metresPerPoint),
+  );
+  return PLACEMENTS[clearances.indexOf(Math.max(...clearances))].corner;
 }
 
 /**
@@ -91,8 +105,7 @@ export function selectBayLabels(segments, { evaluateSegment, camera, pins }) {
       pins.some((pin) => getSpacing(pin) < MIN_PIN_SPACING_POINTS) ||
       labels.some((label) => getSpacing(label.position) < MIN_LABEL_SPACING_POINTS);
     if (!isOverlapping && labels.length < MAX_LABEL_COUNT) {
-      const corner = chooseCorner(candidate.position, segments, LABEL_OFFSET_POINTS * metresPerPoint);
-      labels.push({ ...candidate, corner });
+      labels.push({ ...candidate, corner: chooseCorner(candidate, segments, metresPerPoint) });
     }
   }
   return labels;

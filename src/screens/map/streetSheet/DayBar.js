@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { createLondonTime, MINUTE_MS } from '../../../rules/londonTime';
 import { STATUS_COLOURS } from '../../../rules/ruleKinds';
-import { buildTimeline } from '../../../rules/timeline';
+import { buildTimeline, mergeByStatus } from '../../../rules/timeline';
 import { RADIUS } from '../../../theme/layout';
 import { useTheme } from '../../../theme/useTheme';
 import { formatClockTime, formatWeekday } from '../../../utils/formatTime';
@@ -22,7 +22,7 @@ export function DayBar({ segment, query, day }) {
   const { colours, tones } = useTheme();
   const startAt = createLondonTime(day.dayNumber);
   const endAt = createLondonTime(day.dayNumber + 1);
-  const periods = buildTimeline(segment, { startAt, endAt }, query);
+  const periods = mergeByStatus(buildTimeline(segment, { startAt, endAt }, query));
 
   const cursorTimes = query.stay ? [query.stay.startAt, query.stay.endAt] : [query.now];
   const cursorOffsets = cursorTimes
