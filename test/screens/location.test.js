@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import { advanceTime, setDeviceLocation } from '../support/device';
-import { getMapCentre, pressButton, renderApp } from '../support/renderApp';
+import { getMapCentre, panMap, pressButton, renderApp } from '../support/renderApp';
 import { BAY_POSITION } from '../support/segments';
 
 const CENTRAL_LONDON = { lat: 51.5074, lng: -0.1278 };
@@ -12,6 +12,14 @@ test('acceptance check 12: opens on central London when location is denied', asy
 
   expect(getMapCentre()).toEqual(CENTRAL_LONDON);
   expect(screen.getByText('Location is off')).toBeOnTheScreen();
+});
+
+test('stops saying that location is off once the driver moves the map', async () => {
+  await renderApp({ location: { status: 'denied' } });
+
+  await panMap(BAY_POSITION);
+
+  expect(screen.queryByText('Location is off')).toBeNull();
 });
 
 test('opens on central London when the device is elsewhere', async () => {

@@ -2,6 +2,7 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { format } from 'date-fns';
 import { MANIFEST_FILE, readManifest } from '../import/manifest.js';
+import { removeControlCharacters } from '../import/terminalText.js';
 import { OperatorError } from '../OperatorError.js';
 import { downloadSource } from './downloadSource.js';
 import { BYTES_PER_MEGABYTE } from './http.js';
@@ -19,7 +20,7 @@ const DEFAULT_LIMITS = {
 
 // A message can quote a response, whose control characters must not reach the terminal.
 function formatMessage(message) {
-  return message.slice(0, MAX_MESSAGE_LENGTH).replace(/\p{Cc}+/gu, ' ');
+  return removeControlCharacters(message.slice(0, MAX_MESSAGE_LENGTH));
 }
 
 async function prepareDataDirectory(dataDirectory) {

@@ -151,6 +151,8 @@ export async function importDataDirectory(pool, options) {
     }
 
     const result = await importBoroughs(client, job);
+    // The API's query plans depend on these statistics, and autovacuum may not update them for minutes.
+    await client.query('ANALYZE segments (borough_id, segment_type, geometry)');
     if (!job.boroughId && result.failures.length === 0) {
       await commitDatasetVersion(client, () =>
         client.query('UPDATE dataset SET fingerprint = $1', [fingerprint]),

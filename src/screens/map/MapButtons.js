@@ -6,11 +6,12 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useDeviceLocation } from '../../context/DeviceLocationContext';
 import { useParkedSpot } from '../../context/ParkedSpotContext';
+import { useToast } from '../../context/ToastContext';
 import { useSystemLinks } from '../../hooks/useSystemLinks';
 import { RADIUS, SCREEN_MARGIN, SHADOWS, TOUCH_TARGET } from '../../theme/layout';
 import { COMPACT_TEXT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
-import { CENTRAL_LONDON, isInLondon } from '../../utils/london';
+import { isInLondon } from '../../utils/london';
 
 /**
  * The buttons in the map's corner: my car, locate me and nearby parking.
@@ -23,13 +24,16 @@ export function MapButtons({ bottom, onMoveCamera, onListNearby }) {
   const { colours } = useTheme();
   const { spot } = useParkedSpot();
   const { location, requestLocation } = useDeviceLocation();
+  const showToast = useToast();
   const { openAppSettings } = useSystemLinks();
   const [isExplainingLocation, setIsExplainingLocation] = useState(false);
 
   async function centreOnDevice() {
     const { status, position, canAskAgain } = await requestLocation();
-    if (position) {
-      onMoveCamera(isInLondon(position) ? position : CENTRAL_LONDON);
+    if (position && isInLondon(position)) {
+      onMoveCamera(position);
+    } else if (position) {
+      showToast('Kerblight covers only London');
     }
     setIsExplainingLocation(status === 'denied' && !canAskAgain);
   }

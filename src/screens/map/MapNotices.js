@@ -34,27 +34,33 @@ function getLoadingNotice({ status, segments, isComplete, isZoomedOut }, isOnlin
     : null;
 }
 
-function getLocationNotice({ status, position, isApproximate }) {
+function getLocationNotice({ status, isApproximate }) {
   if (status === 'locating') {
     return { message: 'Finding your location…' };
-  }
-  if (status === 'denied') {
-    return { icon: 'crosshairs-off', message: 'Location is off' };
   }
   if (status === 'unavailable') {
     return { icon: 'crosshairs-question', message: 'Couldn’t find your location' };
   }
-  if (position && !isInLondon(position)) {
-    return { icon: 'map-marker-off-outline', message: 'You’re outside London' };
-  }
   return isApproximate ? { icon: 'crosshairs-question', message: 'Your location is approximate' } : null;
+}
+
+// Explains why the map opened on central London.
+function getFallbackNotice({ status, position }) {
+  if (status === 'denied') {
+    return { icon: 'crosshairs-off', message: 'Location is off' };
+  }
+  const isOutsideLondon = position !== null && !isInLondon(position);
+  return isOutsideLondon ? { icon: 'map-marker-off-outline', message: 'You’re outside London' } : null;
 }
 
 /**
  * Says why the map may be incomplete, out of date or not where the driver is.
- * @param {{ visible: import('./useVisibleSegments').VisibleSegments, isSheetOpen: boolean }} props
+ * @param {object} props
+ * @param {import('./useVisibleSegments').VisibleSegments} props.visible
+ * @param {boolean} props.isSheetOpen
+ * @param {boolean} props.hasMapMoved
  */
-export function MapNotices({ visible, isSheetOpen }) {
+export function MapNotices({ visible, isSheetOpen, hasMapMoved }) {
   const isOnline = useIsOnline();
   const { location } = useDeviceLocation();
   const notices = [
@@ -62,6 +68,7 @@ export function MapNotices({ visible, isSheetOpen }) {
     getOfflineNotice(visible, isOnline),
     getLoadingNotice(visible, isOnline),
     !isSheetOpen && getLocationNotice(location),
+    !isSheetOpen && !hasMapMoved && getFallbackNotice(location),
   ];
   return notices.filter(Boolean).map((notice) => <Notice key={notice.message} {...notice} />);
 }

@@ -39,7 +39,7 @@ function useMapPadding({ isSheetOpen, hasSearchBar }) {
  */
 export function MapScreen({ route }) {
   const { location } = useDeviceLocation();
-  const { camera, moveCamera, cameraProps } = useMapCamera();
+  const { camera, hasMoved, moveCamera, cameraProps } = useMapCamera();
   const { sheet, selectedSegment, setSheet, closeSheet } = useMapSheet();
   const isSheetOpen = sheet !== null;
   // On a short screen, the search bar and a sheet together would leave no map.
@@ -84,7 +84,7 @@ export function MapScreen({ route }) {
         }
         onPlanStay={() => setSheet({ type: 'plan' })}
       >
-        <MapNotices visible={visible} isSheetOpen={isSheetOpen} />
+        <MapNotices visible={visible} isSheetOpen={isSheetOpen} hasMapMoved={hasMoved} />
       </MapTopBar>
       {!sheet && <SignsBanner />}
       {!sheet && (

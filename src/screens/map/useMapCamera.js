@@ -18,6 +18,7 @@ const PADDING_DELAY_MS = 60;
  * Tracks and moves the map's camera. It goes to the device's first position unless it has been moved before.
  * @returns {{
  *   camera: Camera,
+ *   hasMoved: boolean,
  *   moveCamera: (centre: Camera['centre'], zoom?: number) => void,
  *   cameraProps: object,
  * }} `cameraProps` are for the map.
@@ -70,5 +71,5 @@ export function useMapCamera() {
     onMapReady: () => setReadyCount((count) => count + 1),
     onRegionChangeComplete: trackRegion,
   };
-  return { camera, moveCamera, cameraProps };
+  return { camera, hasMoved: hasPanned || targetCamera !== null, moveCamera, cameraProps };
 }
