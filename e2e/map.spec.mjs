@@ -22,6 +22,14 @@ test('acceptance check 2: a record that the importer could not parse is grey', a
   await app.expectText('Unknown – check signs');
 });
 
+test('the map still takes taps while a sheet is open', async ({ app, page }) => {
+  await app.openSheet(SHARED_BAY);
+
+  await page.getByTestId('parking-map').click({ position: { x: 20, y: 300 } });
+
+  await expect(app.getText('Pay or permit until 18:30')).toBeHidden();
+});
+
 test('a permit bay turns from amber to purple on the minute', async ({ app, page }) => {
   await app.openSheet(PERMIT_BAY, { time: '08:25' });
   await expect(app.getSelectedLine()).toHaveAttribute('stroke', STROKES.amber);

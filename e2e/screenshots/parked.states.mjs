@@ -62,3 +62,7 @@ captureState('parked-replacing', 'Replace your saved spot?', async (app, page) =
     .click();
   await app.pressButton('I parked here');
 });
+
+captureState('parked-pay-or-move', 'Pay or move by 08:30', (app) =>
+  app.parkAt(SHARED_BAY, { time: '08:00' }),
+);

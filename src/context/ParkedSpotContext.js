@@ -20,6 +20,7 @@ function createSpot(segment, position, leadMinutes = DEFAULT_LEAD_MINUTES) {
     segment_id: segment.id,
     segment,
     parked_at: new Date().toISOString(),
+    paid_from: null,
     own_deadline_at: null,
     reminder_enabled: true,
     lead_min: leadMinutes,
@@ -53,7 +54,7 @@ export function ParkedSpotProvider({ children }) {
   const saveSpot = (segment, position) =>
     updateSpot((current) => createSpot(segment, position, current?.lead_min));
   const changeSpot = (changes) => updateSpot((current) => current && { ...current, ...changes });
-  const clearSpot = () => updateSpot(() => null);
+  const replaceSpot = (nextSpot) => updateSpot(() => nextSpot);
 
   const latestSegment = useLatestSegment(spot?.segment ?? null);
   const storeLatestSegment = useEffectEvent((segment) => {
@@ -71,7 +72,7 @@ export function ParkedSpotProvider({ children }) {
   useReminderSync({ isReady: isLoaded && permissionStatus !== null, spot, plan, changeSpot });
 
   return (
-    <ParkedSpotContext value={{ spot, plan, saveSpot, changeSpot, clearSpot }}>
+    <ParkedSpotContext value={{ spot, plan, saveSpot, changeSpot, replaceSpot }}>
       {isLoaded && children}
     </ParkedSpotContext>
   );
@@ -84,7 +85,7 @@ export function ParkedSpotProvider({ children }) {
  *   plan: import('../rules/reminder').ReminderPlan | null,
  *   saveSpot: (segment: ParkedSpot['segment'], position: import('../utils/geometry').LatLng) => Promise<boolean>,
  *   changeSpot: (changes: Partial<ParkedSpot>) => Promise<boolean>,
- *   clearSpot: () => Promise<boolean>,
+ *   replaceSpot: (spot: ParkedSpot | null) => Promise<boolean>,
  * }}
  */
 export function useParkedSpot() {

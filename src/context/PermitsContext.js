@@ -15,8 +15,8 @@ export function PermitsProvider({ children }) {
   const { value: permits, isLoaded, updateValue } = useStoredState(PERMITS);
   const showToast = useToast();
 
-  function changePermits(changes) {
-    return updateValue((current) => ({ ...current, ...changes })).catch(() =>
+  function changePermits(getChanges) {
+    return updateValue((current) => ({ ...current, ...getChanges(current) })).catch(() =>
       showToast('Couldn’t save your permits. Your phone’s storage may be full.'),
     );
   }
@@ -24,7 +24,7 @@ export function PermitsProvider({ children }) {
   return <PermitsContext value={{ permits, changePermits }}>{isLoaded && children}</PermitsContext>;
 }
 
-/** @returns {{ permits: Permits, changePermits: (changes: Partial<Permits>) => Promise<void> }} */
+/** @returns {{ permits: Permits, changePermits: (getChanges: (permits: Permits) => Partial<Permits>) => Promise<void> }} */
 export function usePermits() {
   return useContext(PermitsContext);
 }

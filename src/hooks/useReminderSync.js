@@ -25,7 +25,7 @@ export function useReminderSync({ isReady, spot, plan, changeSpot }) {
 
   const parkedAt = spot?.parked_at;
   const reminderAt = plan?.state === 'on' ? plan.reminderAt.toISOString() : null;
-  const { title, body } = reminderAt ? formatReminder(spot.segment, plan.deadline) : {};
+  const { title, body } = reminderAt ? formatReminder(spot.segment, plan.reminderDeadline) : {};
   // Android may not have delivered a due reminder yet, so it must not be cancelled.
   const shouldSync = isReady && plan?.state !== 'due';
 

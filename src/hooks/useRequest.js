@@ -11,10 +11,10 @@ import { useOnForeground } from './useOnForeground';
  */
 export function useRequest(sendRequest) {
   const isOnline = useIsOnline();
-  const [attempt, setAttempt] = useState(0);
+  const [attemptCount, setAttemptCount] = useState(0);
   const [success, setSuccess] = useState(null);
   const [failure, setFailure] = useState(null);
-  const retry = useCallback(() => setAttempt((count) => count + 1), []);
+  const retry = useCallback(() => setAttemptCount((count) => count + 1), []);
 
   useOnForeground(retry);
 
@@ -25,14 +25,15 @@ export function useRequest(sendRequest) {
     let isCurrent = true;
     sendRequest().then(
       (data) => isCurrent && setSuccess({ sendRequest, data }),
-      () => isCurrent && setFailure({ sendRequest, attempt }),
+      () => isCurrent && setFailure({ sendRequest, attemptCount }),
     );
     return () => {
       isCurrent = false;
     };
-  }, [sendRequest, attempt, isOnline]);
+  }, [sendRequest, attemptCount, isOnline]);
 
   const data = success?.sendRequest === sendRequest ? success.data : null;
-  const hasFailed = data === null && failure?.sendRequest === sendRequest && failure.attempt === attempt;
+  const hasFailed =
+    data === null && failure?.sendRequest === sendRequest && failure.attemptCount === attemptCount;
   return { data, hasFailed, retry };
 }

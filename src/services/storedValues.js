@@ -15,6 +15,8 @@ const parkedSpotSchema = z.object({
   // A copy, so that the spot does not depend on the tile cache.
   segment: segmentSchema,
   parked_at: z.iso.datetime(),
+  // The start of paid hours for which the driver has confirmed payment.
+  paid_from: z.iso.datetime().nullable(),
   own_deadline_at: z.iso.datetime().nullable(),
   reminder_enabled: z.boolean(),
   lead_min: z.number(),

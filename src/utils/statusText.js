@@ -116,8 +116,10 @@ function formatHeadline(segment, { period, next_change_at: nextChangeAt }, query
     return formatFreeHeadline(segment, period, query);
   }
   const { label } = describePeriod(segment, period);
-  const hasEndTime =
-    period.status !== 'unknown' && !period.exemption && nextChangeAt?.getTime() === period.endMs;
+  if (period.exemption) {
+    return period.maxStayMinutes ? `${label}, for up to ${formatTimeLimit(period.maxStayMinutes)}` : label;
+  }
+  const hasEndTime = period.status !== 'unknown' && nextChangeAt?.getTime() === period.endMs;
   return hasEndTime ? `${label} until ${formatTime(nextChangeAt, query.now)}` : label;
 }
 

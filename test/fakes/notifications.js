@@ -26,3 +26,7 @@ export function createFakeNotifications({
   };
   return fake;
 }
+
+export function listReminderTimes(notifications) {
+  return notifications.reminders.map((reminder) => reminder.date);
+}

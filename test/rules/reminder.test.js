@@ -70,6 +70,8 @@ test.each([
 
 test('has no deadline for a permit holder', () => {
   expect(createPlan({}, { permits: CA_N_PERMIT })).toEqual({
+    canPayToStay: false,
+    reminderDeadline: null,
     ruleDeadline: null,
     deadline: null,
     reminderAt: null,

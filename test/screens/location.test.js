@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
-import { advanceTime, setDeviceLocation } from '../support/device';
+import { advanceTime, resumeApp, setDeviceLocation } from '../support/device';
 import { getMapCentre, panMap, pressButton, renderApp } from '../support/renderApp';
 import { BAY_POSITION } from '../support/segments';
 
@@ -27,6 +27,16 @@ test('opens on central London when the device is elsewhere', async () => {
 
   expect(getMapCentre()).toEqual(CENTRAL_LONDON);
   expect(screen.getByText('You’re outside London')).toBeOnTheScreen();
+});
+
+test('centres on the device again after a drive', async () => {
+  await renderApp();
+  const position = { lat: 51.55, lng: -0.14 };
+
+  setDeviceLocation({ position });
+  await resumeApp();
+
+  expect(getMapCentre()).toEqual(position);
 });
 
 test('says when the position is approximate', async () => {

@@ -103,6 +103,45 @@ test('stops calling the spot free once the server no longer has its segment', as
   expect(screen.getByText('Reminder set for Wed 08:15')).toBeOnTheScreen();
 });
 
+test('asks before restarting the maximum stay in the same bay', async () => {
+  await renderApp();
+  await parkCar();
+  await openTab('Map');
+
+  await parkCar();
+
+  expect(screen.getByText(/^Your car is already saved here/)).toBeOnTheScreen();
+});
+
+test('undoes leaving the spot', async () => {
+  await renderApp();
+  await parkCar();
+  await pressButton('Left the spot');
+
+  await pressButton(/^Undo/);
+
+  expect(screen.getByText('Reminder set for 16:05')).toBeOnTheScreen();
+});
+
+test('counts down to the maximum stay once the driver has paid for hours that began after parking', async () => {
+  await renderApp({ time: getTuesdayAt('08:20') });
+  await parkCar();
+  await resumeApp(getTuesdayAt('08:35'));
+  expect(screen.getByText('Pay or move now')).toBeOnTheScreen();
+
+  await pressButton(/^I’ve paid/);
+
+  expect(screen.getByText('Reminder set for 10:15')).toBeOnTheScreen();
+});
+
+test('does not offer paying as a way to stay past a restriction', async () => {
+  await renderApp({ time: getTuesdayAt('08:20'), rules: [createRule({ kind: 'permit' })] });
+
+  await parkCar();
+
+  expect(screen.queryByText('I’ve paid')).toBeNull();
+});
+
 test('says so and stays on the map when the spot cannot be stored', async () => {
   await renderApp();
   await tapMap();

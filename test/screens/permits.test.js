@@ -86,3 +86,12 @@ test.each([
 
   expect(listLineColours()).toEqual(['green']);
 });
+
+test('states the maximum stay that still applies to a Blue Badge', async () => {
+  await renderApp({ rules: [createRule({ kind: 'disabled', max_stay_min: 180 })] });
+  await editPermits(() => setSwitch('Blue Badge', true));
+
+  await tapMap();
+
+  expect(screen.getByText('Your Blue Badge is valid here, for up to 3 hours')).toBeOnTheScreen();
+});

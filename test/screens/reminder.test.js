@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
-import { createFakeNotifications } from '../fakes/notifications';
+import { createFakeNotifications, listReminderTimes } from '../fakes/notifications';
 import { flushEffects, resumeApp } from '../support/device';
 import {
   chooseOption,
@@ -11,21 +11,12 @@ import {
   parkCar,
   pressButton,
   renderApp,
+  renderParked,
   setSwitch,
   SHARED_BAY_RULE,
   tapMap,
 } from '../support/renderApp';
 import { AT_ANY_TIME, createLine, createRule, createSegment } from '../support/segments';
-
-function listReminderTimes(notifications) {
-  return notifications.reminders.map((reminder) => reminder.date);
-}
-
-async function renderParked(options) {
-  const context = await renderApp(options);
-  await parkCar();
-  return context;
-}
 
 describe('scheduling', () => {
   test('acceptance check 6: schedules 18:15 for a restriction at 18:30 and shows it', async () => {
@@ -208,40 +199,5 @@ describe('tapping the notification opens the parked car', () => {
     });
 
     expect(screen.getByText('Move by 16:20')).toBeOnTheScreen();
-  });
-});
-
-describe('my own time', () => {
-  test('sets the reminder on a street with no known rules', async () => {
-    const { notifications } = await renderParked({
-      segments: [createSegment({ confidence: 'none', rules: [] })],
-    });
-
-    await pressButton(/^My own time/);
-    await pressButton('Move 5 min later');
-    await pressButton('Set 15:25');
-
-    expect(listReminderTimes(notifications)).toEqual([getTuesdayAt('15:10')]);
-  });
-
-  test('cannot be later than the rules allow', async () => {
-    await renderParked();
-
-    await pressButton(/^My own time/);
-    await pressButton('Move 1 h later');
-
-    expect(screen.getByRole('button', { name: 'Set 16:20' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Move 5 min later' })).toBeDisabled();
-  });
-
-  test('gives way to the rules when removed', async () => {
-    const { notifications } = await renderParked();
-    await pressButton(/^My own time/);
-    await pressButton('Set 15:20');
-
-    await pressButton(/^My own time/);
-    await pressButton('Remove my time');
-
-    expect(listReminderTimes(notifications)).toEqual([getTuesdayAt('16:05')]);
   });
 });

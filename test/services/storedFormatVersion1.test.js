@@ -47,6 +47,7 @@ const STORED_VALUES = {
       ],
     },
     parked_at: '2027-01-12T10:00:12.345Z',
+    paid_from: '2027-01-12T10:30:00.000Z',
     own_deadline_at: '2027-01-12T11:00:00.000Z',
     reminder_enabled: true,
     lead_min: 15,

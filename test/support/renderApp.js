@@ -102,6 +102,12 @@ export async function parkCar(position) {
   await pressButton('I parked here');
 }
 
+export async function renderParked(options) {
+  const context = await renderApp(options);
+  await parkCar();
+  return context;
+}
+
 export function getMapCentre() {
   const { latitude, longitude } = screen.getByTestId('parking-map').props.camera.center;
   return { lat: latitude, lng: longitude };

@@ -56,17 +56,17 @@ function getFallbackNotice({ status, position }) {
 /**
  * Says why the map may be incomplete, out of date or not where the driver is.
  * @param {object} props
- * @param {import('./useVisibleSegments').VisibleSegments} props.visible
+ * @param {import('./useVisibleSegments').VisibleSegments} props.segmentsState
  * @param {boolean} props.isSheetOpen
  * @param {boolean} props.hasMapMoved
  */
-export function MapNotices({ visible, isSheetOpen, hasMapMoved }) {
+export function MapNotices({ segmentsState, isSheetOpen, hasMapMoved }) {
   const isOnline = useIsOnline();
   const { location } = useDeviceLocation();
   const notices = [
-    visible.isSample && SAMPLE_NOTICE,
-    getOfflineNotice(visible, isOnline),
-    getLoadingNotice(visible, isOnline),
+    segmentsState.isSample && SAMPLE_NOTICE,
+    getOfflineNotice(segmentsState, isOnline),
+    getLoadingNotice(segmentsState, isOnline),
     !isSheetOpen && getLocationNotice(location),
     !isSheetOpen && !hasMapMoved && getFallbackNotice(location),
   ];

@@ -45,7 +45,7 @@ export function MapScreen({ route }) {
   // On a short screen, the search bar and a sheet together would leave no map.
   const hasSearchBar = !(useIsShortScreen() && isSheetOpen);
   const padding = useMapPadding({ isSheetOpen, hasSearchBar });
-  const visible = useVisibleSegments(camera, padding);
+  const segmentsState = useVisibleSegments(camera, padding);
 
   const [shownTarget, setShownTarget] = useState(null);
   const [markedPlace, setMarkedPlace] = useState(null);
@@ -68,7 +68,7 @@ export function MapScreen({ route }) {
         {...cameraProps}
         mapPadding={padding}
         currentCamera={camera}
-        segments={visible.segments}
+        segments={segmentsState.segments}
         selectedSegment={selectedSegment}
         markedPlace={markedPlace}
         onSelectSegment={openStreetSheet}
@@ -84,7 +84,7 @@ export function MapScreen({ route }) {
         }
         onPlanStay={() => setSheet({ type: 'plan' })}
       >
-        <MapNotices visible={visible} isSheetOpen={isSheetOpen} hasMapMoved={hasMoved} />
+        <MapNotices segmentsState={segmentsState} isSheetOpen={isSheetOpen} hasMapMoved={hasMoved} />
       </MapTopBar>
       {!sheet && <SignsBanner />}
       {!sheet && (

@@ -26,12 +26,12 @@ function formatTerms(segment, summary, query) {
   }
   const { now, stay, permits } = query;
   const deadline = getParkingDeadline(segment, stay?.startAt ?? now, now, permits);
-  const until = deadline && `until ${formatTime(deadline.deadlineAt, now)}`;
+  const deadlineText = deadline && `until ${formatTime(deadline.deadlineAt, now)}`;
   if (summary.status !== 'paid') {
-    return until ? `${summary.label} ${until}` : summary.label;
+    return deadlineText ? `${summary.label} ${deadlineText}` : summary.label;
   }
   const cost = formatCost(summary, query) ?? 'Price on the sign';
-  return until ? `${cost}\nStay ${until}` : cost;
+  return deadlineText ? `${cost}\nStay ${deadlineText}` : cost;
 }
 
 /**

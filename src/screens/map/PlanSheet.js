@@ -8,6 +8,7 @@ import { useNow } from '../../context/ClockContext';
 import { useStay } from '../../context/StayContext';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { DAY_MS, HOUR_MS } from '../../rules/londonTime';
+import { moveStayToPresent } from '../../rules/stay';
 import { formatStayRange } from '../../utils/stayText';
 import { Sheet } from './Sheet';
 import {
@@ -49,7 +50,8 @@ export function PlanSheet({ onClose }) {
   const now = useNow();
   const { stay, setStay } = useStay();
   const isShortScreen = useIsShortScreen();
-  const [draft, setDraft] = useState(stay ?? createStay(now));
+  const [chosenStay, setChosenStay] = useState(stay ?? createStay(now));
+  const draft = moveStayToPresent(chosenStay, now);
   const lengthMs = draft.endAt - draft.startAt;
   const [isShowingMore, setIsShowingMore] = useState(!COMMON_LENGTHS.some(({ value }) => value === lengthMs));
 
@@ -62,19 +64,19 @@ export function PlanSheet({ onClose }) {
     if (value === MORE_OPTION.value) {
       setIsShowingMore(true);
     } else {
-      setDraft(createStay(draft.startAt, value));
+      setChosenStay(createStay(draft.startAt, value));
     }
   }
 
   const arrivalProps = {
     ...getArrivalLimits(now),
     value: draft.startAt,
-    onChange: (arrival) => setDraft(changeArrival(draft, arrival, now)),
+    onChange: (arrival) => setChosenStay(changeArrival(draft, arrival, now)),
   };
   const departureProps = {
     ...getDepartureLimits(draft),
     value: draft.endAt,
-    onChange: (departure) => setDraft(changeDeparture(draft, departure)),
+    onChange: (departure) => setChosenStay(changeDeparture(draft, departure)),
   };
   return (
     <Sheet

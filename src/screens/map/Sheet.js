@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { FadeOutDown } from 'react-native-reanimated';
+import Animated, { FadeOutDown, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PanelHeader } from '../../components/PanelHeader';
 import { Touchable } from '../../components/Touchable';
@@ -41,15 +41,23 @@ export function Sheet({ title, subtitle, onClose, footer, shouldExpand = false, 
   const [footerHeight, setFooterHeight] = useState(insets.bottom);
   const surface = { backgroundColor: colours.surface };
 
+  // The footer slides with the sheet, so that the second tap of a double tap on the map cannot press it.
+  const animatedIndex = useSharedValue(-1);
+  const footerOffset = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(0, -animatedIndex.value) * collapsedHeight }],
+  }));
+
   return (
     <Animated.View
       exiting={EXIT_ANIMATION}
       onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, styles.layer]}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
     >
       <BottomSheet
         ref={sheetRef}
         index={shouldExpand || hasLargeText ? 1 : 0}
+        animatedIndex={animatedIndex}
         snapPoints={[collapsedHeight, '100%']}
         topInset={insets.top + 4}
         enableDynamicSizing={false}
@@ -80,23 +88,23 @@ export function Sheet({ title, subtitle, onClose, footer, shouldExpand = false, 
         </BottomSheetScrollView>
       </BottomSheet>
       {footer && (
-        <View
+        <Animated.View
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[
             styles.footer,
+            footerOffset,
             surface,
             { borderColor: colours.divider, paddingBottom: Math.max(insets.bottom, 4) },
           ]}
         >
           {footer}
-        </View>
+        </Animated.View>
       )}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { pointerEvents: 'box-none' },
   sheet: { borderTopLeftRadius: 24, borderTopRightRadius: 24, boxShadow: SHADOWS.sheet },
   handle: { alignSelf: 'center', paddingHorizontal: 40, paddingVertical: 8 },
   handleBar: { width: 40, height: 5, borderRadius: RADIUS.pill },

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useDeviceLocation } from '../../context/DeviceLocationContext';
-import { toMapCoordinate } from '../../utils/geometry';
+import { getDistanceMetres, toMapCoordinate } from '../../utils/geometry';
 import { CENTRAL_LONDON, isInLondon } from '../../utils/london';
 import { getCameraFromRegion } from '../../utils/viewport';
 
@@ -10,12 +10,14 @@ import { getCameraFromRegion } from '../../utils/viewport';
 
 const DEFAULT_ZOOM = 17;
 const INITIAL_CAMERA = { centre: CENTRAL_LONDON, zoom: DEFAULT_ZOOM };
+const RECENTRE_DISTANCE_METRES = 200;
 const ANIMATION_DURATION_MS = 350;
 // On Android a change of mapPadding cancels a running animation, so the camera moves after it.
 const PADDING_DELAY_MS = 60;
 
 /**
- * Tracks and moves the map's camera. It goes to the device's first position unless it has been moved before.
+ * Tracks and moves the map's camera. It goes to the device's first position unless it has been moved before,
+ * and to a later position after a drive.
  * @returns {{
  *   camera: Camera,
  *   hasMoved: boolean,
@@ -33,13 +35,21 @@ export function useMapCamera() {
   const [hasPanned, setHasPanned] = useState(false);
   const [camera, setCamera] = useState(INITIAL_CAMERA);
   const [targetCamera, setTargetCamera] = useState(null);
+  const hasMoved = hasPanned || targetCamera !== null;
 
   function moveCamera(centre, zoom = DEFAULT_ZOOM) {
     setTargetCamera({ centre, zoom });
   }
 
-  if (!targetCamera && !hasPanned && position && isInLondon(position)) {
-    moveCamera(position);
+  const [previousPosition, setPreviousPosition] = useState(null);
+  if (position && position !== previousPosition) {
+    setPreviousPosition(position);
+    const shouldCentre = previousPosition
+      ? getDistanceMetres(previousPosition, position) > RECENTRE_DISTANCE_METRES
+      : !hasMoved;
+    if (shouldCentre && isInLondon(position)) {
+      moveCamera(position);
+    }
   }
 
   useEffect(() => {
@@ -71,5 +81,5 @@ export function useMapCamera() {
     onMapReady: () => setReadyCount((count) => count + 1),
     onRegionChangeComplete: trackRegion,
   };
-  return { camera, hasMoved: hasPanned || targetCamera !== null, moveCamera, cameraProps };
+  return { camera, hasMoved, moveCamera, cameraProps };
 }

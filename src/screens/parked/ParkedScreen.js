@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -14,8 +16,17 @@ import { SpotCard } from './SpotCard';
 export function ParkedScreen({ navigation }) {
   const now = useNow();
   const { permits } = usePermits();
-  const { spot, clearSpot } = useParkedSpot();
+  const { spot, replaceSpot } = useParkedSpot();
   const { openDirections } = useSystemLinks();
+  const [removedSpot, setRemovedSpot] = useState(null);
+
+  // Undo is offered only until the driver leaves this screen.
+  useFocusEffect(useCallback(() => () => setRemovedSpot(null), []));
+
+  function removeSpot() {
+    setRemovedSpot(spot);
+    replaceSpot(null);
+  }
 
   if (!spot) {
     return (
@@ -26,6 +37,9 @@ export function ParkedScreen({ navigation }) {
           message="Tap a street on the map, then “I parked here”. We’ll remind you before the rules change."
         >
           <Button label="Open the map" onPress={() => navigation.navigate('Map')} />
+          {removedSpot && (
+            <Button variant="text" label="Undo – I’m still parked" onPress={() => replaceSpot(removedSpot)} />
+          )}
         </EmptyState>
       </ScrollScreen>
     );
@@ -38,7 +52,7 @@ export function ParkedScreen({ navigation }) {
       <ReminderCard status={summary.status} />
       <View>
         <Button icon="walk" label="Walk back to my car" onPress={() => openDirections(spot, 'walking')} />
-        <Button variant="destructive" label="Left the spot" onPress={clearSpot} />
+        <Button variant="destructive" label="Left the spot" onPress={removeSpot} />
       </View>
     </ScrollScreen>
   );

@@ -39,6 +39,15 @@ export function ReminderCard({ status }) {
   return (
     <>
       <Card hasDividers>
+        {plan.canPayToStay && (
+          <ListRow
+            icon="currency-gbp"
+            title="I’ve paid"
+            detail="Stay on, and count down to the next limit"
+            hasChevron
+            onPress={() => changeSpot({ paid_from: plan.ruleDeadline.deadlineAt.toISOString() })}
+          />
+        )}
         <View style={hasTimeLeft && styles.reminder}>
           <SwitchRow
             icon={isOn ? 'bell-ring-outline' : 'bell-off-outline'}

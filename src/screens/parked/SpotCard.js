@@ -33,7 +33,7 @@ export function SpotCard({ summary }) {
   const { spot, plan } = useParkedSpot();
   const { segment } = spot;
   const parkedAt = new Date(spot.parked_at);
-  const { headline, caption, countdown, isUrgent } = describeDeadline(plan, summary.status, now);
+  const { headline, caption, countdown, isUrgent } = describeDeadline(plan, summary, now);
   const accentColour = isUrgent ? 'destructive' : 'brand';
   useAnnouncement(joinDetails([caption, headline]));
 

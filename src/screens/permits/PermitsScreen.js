@@ -14,17 +14,17 @@ function formatPermitName(permit) {
   return `${formatBoroughName(permit.borough_id)} ${permit.zone_code}`;
 }
 
+function listOtherPermits(permits, permit) {
+  return permits.resident_permits.filter((other) => formatPermitName(other) !== formatPermitName(permit));
+}
+
 /** @param {{ navigation: import('@react-navigation/native').NavigationProp<object> }} props */
 export function PermitsScreen({ navigation }) {
   const { permits, changePermits } = usePermits();
 
-  function listOtherPermits(permit) {
-    return permits.resident_permits.filter((other) => formatPermitName(other) !== formatPermitName(permit));
-  }
-
   function addPermit(permit) {
     playSuccessHaptic();
-    changePermits({ resident_permits: [...listOtherPermits(permit), permit] });
+    changePermits((current) => ({ resident_permits: [...listOtherPermits(current, permit), permit] }));
   }
 
   return (
@@ -48,7 +48,9 @@ export function PermitsScreen({ navigation }) {
                 size={22}
                 colour="destructive"
                 label={`Remove ${formatPermitName(permit)} permit`}
-                onPress={() => changePermits({ resident_permits: listOtherPermits(permit) })}
+                onPress={() =>
+                  changePermits((current) => ({ resident_permits: listOtherPermits(current, permit) }))
+                }
               />
             </ListRow>
           ))}
@@ -62,14 +64,16 @@ export function PermitsScreen({ navigation }) {
             title="Blue Badge"
             detail="Blue Badge bays only, not yellow lines or bays kept for one person"
             value={permits.has_blue_badge}
-            onChange={(hasBlueBadge) => changePermits({ has_blue_badge: hasBlueBadge })}
+            onChange={(hasBlueBadge) => changePermits(() => ({ has_blue_badge: hasBlueBadge }))}
           />
           <SwitchRow
             icon="ev-station"
             title="Electric vehicle"
             detail="EV bays while you charge. Some need a resident permit too"
             value={permits.has_electric_vehicle}
-            onChange={(hasElectricVehicle) => changePermits({ has_electric_vehicle: hasElectricVehicle })}
+            onChange={(hasElectricVehicle) =>
+              changePermits(() => ({ has_electric_vehicle: hasElectricVehicle }))
+            }
           />
         </Card>
       </Section>

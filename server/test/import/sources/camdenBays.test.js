@@ -63,7 +63,7 @@ for (const [type, expectedKind] of [
   ['disabled (blue badge)', 'disabled'],
   ['disabled (dedicated)', 'reserved/dedicated_disabled'],
   ['disabled (green permit)', 'reserved/dedicated_disabled'],
-  ['electric vehicle recharging', 'ev'],
+  ['electric vehicle recharging', 'ev/paid'],
   ['car club', 'reserved/car_club'],
   ['taxi rank', 'reserved/taxi'],
   ['free (buses)', 'reserved/bus'],

@@ -9,10 +9,10 @@ import { formatRulePrice } from '../../../utils/ruleText';
 
 const MAX_FACT_COUNT = 3;
 
-function listFacts(segment, { status, rule, maxStayMinutes }) {
+function listFacts(segment, { status, rule, exemption, maxStayMinutes }) {
   const facts = {
     'Per hour': status === 'paid' && (formatRulePrice(rule) ?? 'See the sign'),
-    Cost: status === 'free' && 'No charge',
+    Cost: status === 'free' && exemption?.type !== 'electric_vehicle' && 'No charge',
     Permit: status === 'permit' && rule.permit_zone,
     'Max stay': maxStayMinutes && formatTimeLimit(maxStayMinutes),
     Confidence: CONFIDENCE_BADGES[segment.confidence].label,

@@ -6,11 +6,19 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useDeviceLocation } from '../../../context/DeviceLocationContext';
 import { useNotificationPermission } from '../../../context/NotificationPermissionContext';
 import { useParkedSpot } from '../../../context/ParkedSpotContext';
+import { useStay } from '../../../context/StayContext';
 import { useSystemLinks } from '../../../hooks/useSystemLinks';
 import { playSuccessHaptic } from '../../../services/haptics';
 import { readRecentPosition } from '../../../services/location';
 import { formatStreetName } from '../../../utils/formatText';
 import { findNearestPoint, getLineCentre } from '../../../utils/geometry';
+
+function explainReplacement(spot, segment) {
+  if (spot.segment_id === segment.id) {
+    return 'Your car is already saved here. Replacing it restarts the clock, so do that only if you left and came back.';
+  }
+  return `Your car is saved on ${formatStreetName(spot.segment)}. We’ll forget that spot and its reminder.`;
+}
 
 /**
  * @param {object} props
@@ -23,6 +31,7 @@ export function StreetActions({ segment, mapCentre, onParked }) {
   const { location } = useDeviceLocation();
   const { spot, saveSpot } = useParkedSpot();
   const { permissionStatus, requestPermission } = useNotificationPermission();
+  const { setStay } = useStay();
   const { openDirections } = useSystemLinks();
   const [isConfirmingReplacement, setIsConfirmingReplacement] = useState(false);
 
@@ -40,6 +49,7 @@ export function StreetActions({ segment, mapCentre, onParked }) {
       return;
     }
     playSuccessHaptic();
+    setStay(null);
     onParked();
     navigation.navigate('Parked');
     if (permissionStatus === 'undetermined') {
@@ -47,13 +57,12 @@ export function StreetActions({ segment, mapCentre, onParked }) {
     }
   }
 
-  const isParkedElsewhere = spot !== null && spot.segment_id !== segment.id;
   return (
     <>
       <Button
         icon="car"
         label="I parked here"
-        onPress={isParkedElsewhere ? () => setIsConfirmingReplacement(true) : parkCar}
+        onPress={spot ? () => setIsConfirmingReplacement(true) : parkCar}
       />
       <View style={styles.links}>
         <Button
@@ -70,7 +79,7 @@ export function StreetActions({ segment, mapCentre, onParked }) {
       {isConfirmingReplacement && (
         <ConfirmDialog
           title="Replace your saved spot?"
-          message={`Your car is saved on ${formatStreetName(spot.segment)}. We’ll forget that spot and its reminder.`}
+          message={explainReplacement(spot, segment)}
           confirmLabel="Replace it"
           cancelLabel="Keep the old spot"
           onConfirm={parkCar}
