@@ -1,6 +1,6 @@
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { MANIFEST_FILE, readManifest } from '../import/manifest.js';
 import { removeControlCharacters } from '../import/terminalText.js';
 import { OperatorError } from '../OperatorError.js';
