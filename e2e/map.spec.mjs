@@ -30,6 +30,15 @@ test('the map still takes taps while a sheet is open', async ({ app, page }) => 
   await expect(app.getText('Pay or permit until 18:30')).toBeHidden();
 });
 
+test('the map’s centre returns to the middle of the screen when a sheet closes', async ({ app, page }) => {
+  await app.openSheet(SHARED_BAY);
+  await expect.poll(async () => (await app.getSelectedLine().boundingBox())?.y).toBeLessThan(300);
+
+  await app.pressButton('Close');
+
+  await expect.poll(async () => (await page.getByLabel('You are here').boundingBox()).y).toBeGreaterThan(400);
+});
+
 test('a permit bay turns from amber to purple on the minute', async ({ app, page }) => {
   await app.openSheet(PERMIT_BAY, { time: '08:25' });
   await expect(app.getSelectedLine()).toHaveAttribute('stroke', STROKES.amber);

@@ -50,16 +50,19 @@ export class AppPage {
     return segment;
   }
 
+  /** Waits until the camera has centred on the device and that area has loaded. */
   async waitForRules() {
-    await expect(this.page.getByLabel('You are here')).toBeInViewport();
+    const { width, height } = this.page.viewportSize();
     await expect(async () => {
       const dot = await this.page.getByLabel('You are here').boundingBox();
-      expect(Math.abs(dot.x + dot.width / 2 - this.page.viewportSize().width / 2)).toBeLessThan(2);
+      expect(Math.abs(dot.x + dot.width / 2 - width / 2)).toBeLessThan(2);
+      expect(Math.abs(dot.y - height / 2)).toBeLessThan(20);
     }).toPass();
     await expect(this.getText('Loading parking rules…')).toBeHidden();
   }
 
   async tapDevicePosition() {
+    await this.waitForRules();
     const dot = await this.page.getByLabel('You are here').boundingBox();
     await this.page.mouse.click(dot.x + dot.width / 2, dot.y + dot.height / 2);
     await this.waitForSheet();

@@ -6,7 +6,7 @@ export const TEXT_STYLES = {
   largeTitle: { fontFamily: BOLD, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   title: { fontFamily: BOLD, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   status: { fontFamily: BOLD, fontSize: 20, lineHeight: 25, letterSpacing: -0.3 },
-  input: { fontFamily: REGULAR, fontSize: 16 },
+  input: { fontFamily: REGULAR, fontSize: 15, letterSpacing: -0.2 },
   button: { fontFamily: SEMIBOLD, fontSize: 16, lineHeight: 21 },
   body: { fontFamily: REGULAR, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: SEMIBOLD, fontSize: 15, lineHeight: 21 },

@@ -39,12 +39,12 @@ function useMapPadding({ isSheetOpen, hasSearchBar }) {
  */
 export function MapScreen({ route }) {
   const { location } = useDeviceLocation();
-  const { camera, hasMoved, moveCamera, cameraProps } = useMapCamera();
   const { sheet, selectedSegment, setSheet, closeSheet } = useMapSheet();
   const isSheetOpen = sheet !== null;
   // On a short screen, the search bar and a sheet together would leave no map.
   const hasSearchBar = !(useIsShortScreen() && isSheetOpen);
   const padding = useMapPadding({ isSheetOpen, hasSearchBar });
+  const { camera, hasMoved, moveCamera, cameraProps } = useMapCamera(padding);
   const segmentsState = useVisibleSegments(camera, padding);
 
   const [shownTarget, setShownTarget] = useState(null);
@@ -66,7 +66,7 @@ export function MapScreen({ route }) {
     <View style={styles.screen}>
       <ParkingMap
         {...cameraProps}
-        mapPadding={padding}
+
         currentCamera={camera}
         segments={segmentsState.segments}
         selectedSegment={selectedSegment}

@@ -33,8 +33,8 @@ export function WelcomeDialog() {
       <Legend />
       <ListRow
         icon="navigation-variant"
-        title="Start on your street"
-        detail="Location opens the map where you are. Your exact position stays on your phone."
+        title="Open on your street"
+        detail="Your exact location never leaves your phone."
       />
     </ConfirmDialog>
   );

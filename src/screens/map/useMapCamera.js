@@ -18,6 +18,7 @@ const PADDING_DELAY_MS = 60;
 /**
  * Tracks and moves the map's camera. It goes to the device's first position unless it has been moved before,
  * and to a later position after a drive.
+ * @param {import('react-native-maps').EdgePadding} padding
  * @returns {{
  *   camera: Camera,
  *   hasMoved: boolean,
@@ -25,19 +26,19 @@ const PADDING_DELAY_MS = 60;
  *   cameraProps: object,
  * }} `cameraProps` are for the map.
  */
-export function useMapCamera() {
+export function useMapCamera(padding) {
   const mapRef = useRef(null);
   const { width } = useSafeAreaFrame();
   const { position } = useDeviceLocation().location;
   const isMotionReduced = useReducedMotion();
   // Android rebuilds the map on return from another screen, and drops camera commands until it is ready again.
   const [readyCount, setReadyCount] = useState(0);
-  const [hasPanned, setHasPanned] = useState(false);
+  const [hasMoved, setHasMoved] = useState(false);
   const [camera, setCamera] = useState(INITIAL_CAMERA);
   const [targetCamera, setTargetCamera] = useState(null);
-  const hasMoved = hasPanned || targetCamera !== null;
 
   function moveCamera(centre, zoom = DEFAULT_ZOOM) {
+    setHasMoved(true);
     setTargetCamera({ centre, zoom });
   }
 
@@ -50,6 +51,13 @@ export function useMapCamera() {
     if (shouldCentre && isInLondon(position)) {
       moveCamera(position);
     }
+  }
+
+  // Platforms differ in whether a change of padding moves the camera and reports it, so it is set again.
+  const [previousPadding, setPreviousPadding] = useState(padding);
+  if (padding !== previousPadding) {
+    setPreviousPadding(padding);
+    setTargetCamera((current) => ({ ...(current ?? camera) }));
   }
 
   useEffect(() => {
@@ -70,7 +78,7 @@ export function useMapCamera() {
   function trackRegion(region, details) {
     setCamera(getCameraFromRegion(region, width));
     if (details?.isGesture) {
-      setHasPanned(true);
+      setHasMoved(true);
       setTargetCamera(null);
     }
   }
@@ -78,6 +86,7 @@ export function useMapCamera() {
   const cameraProps = {
     ref: mapRef,
     initialCamera: INITIAL_CAMERA,
+    mapPadding: padding,
     onMapReady: () => setReadyCount((count) => count + 1),
     onRegionChangeComplete: trackRegion,
   };

@@ -43,7 +43,7 @@ export function ReminderCard({ status }) {
           <ListRow
             icon="currency-gbp"
             title="I’ve paid"
-            detail="Stay on, and count down to the next limit"
+            detail="Count down to the next limit"
             hasChevron
             onPress={() => changeSpot({ paid_from: plan.ruleDeadline.deadlineAt.toISOString() })}
           />
