@@ -1,4 +1,4 @@
-// Session storage plays the operating system's part: it survives a reload and "Clear local data".
+// State is in sessionStorage, so that it survives a reload and "Clear local data" as it would in the OS.
 const PERMISSION_KEY = 'notification-permission';
 const REMINDER_KEY = 'scheduled-reminder';
 const POLL_INTERVAL_MS = 1000;

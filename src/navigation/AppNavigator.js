@@ -26,7 +26,6 @@ function TabNavigator() {
   return (
     <Tabs.Navigator
       initialRouteName={wasCleared ? 'Settings' : 'Map'}
-
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { reduceToKerbLines } from '../../src/import/geometry/kerbLines.js';
 import { getLength } from '../../src/import/geometry/plane.js';
 import { parseLine } from './support/inputs.js';

@@ -21,7 +21,6 @@ function MapLine({ coordinates, strokeColour, width, zIndex }) {
       strokeWidth={width}
       zIndex={zIndex}
       lineCap="round"
-
       tappable={false}
     />
   );

@@ -66,7 +66,6 @@ export function MapScreen({ route }) {
     <View style={styles.screen}>
       <ParkingMap
         {...cameraProps}
-
         currentCamera={camera}
         segments={segmentsState.segments}
         selectedSegment={selectedSegment}
